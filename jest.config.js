@@ -1,0 +1,37 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const babelTransform = transform['\\.[jt]sx?$'];
+const transformIgnorePatterns = [
+  '/node_modules/(?![^/]*(react-native|expo|navigation|gifted-charts)|three|arktype|flatbush|flatqueue|p-limit|p-timeout|yocto-queue)',
+];
+
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    // The chart's timers crash Jest after teardown.
+    fakeTimers: { enableGlobally: true },
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
+    transform: { '\\.mjs$': babelTransform },
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      // A global lookup is slow in Jest's sandbox, and the simulation calls Math in every tick.
+      sandboxInjectedGlobals: ['Math'],
+      setupFiles: ['./src/root/configureRuntime.ts'],
+      transform: { '\\.m?[jt]sx?$': babelTransform },
+      transformIgnorePatterns,
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};

@@ -1,0 +1,6 @@
+import '../src/root/configureRuntime';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
