@@ -1,0 +1,22 @@
+import type { LocalPoint } from '../geometry/pose';
+import { BODY_WIDTH_M, WHEELBASE_M } from './dimensions';
+
+export const BODY_PARTS = [
+  'front',
+  'rear',
+  'frontLeft',
+  'frontRight',
+  'rearLeft',
+  'rearRight',
+] as const;
+export type BodyPart = (typeof BODY_PARTS)[number];
+
+/** The outer part of each bumper belongs to its corner. */
+const CORNER_WIDTH_M = 0.3;
+
+/** Returns the part of the body that faces `point`, which is relative to the rear axle. */
+export function findBodyPart(point: LocalPoint): BodyPart {
+  const end = point.forwardM > WHEELBASE_M * 0.6 ? 'front' : 'rear';
+  if (Math.abs(point.leftM) < BODY_WIDTH_M / 2 - CORNER_WIDTH_M) return end;
+  return point.leftM > 0 ? `${end}Left` : `${end}Right`;
+}
