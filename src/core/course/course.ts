@@ -24,10 +24,9 @@ export interface Goal extends Box {
   readonly kind: 'stop' | 'park' | 'reversePark';
 }
 
-/** Passed when the rear axle comes within `radiusM`, in `gear` if that is given. */
+/** Passed when the rear axle comes within `radiusM`. */
 export interface Checkpoint extends Point {
   readonly radiusM: number;
-  readonly gear?: 'R';
   /** The task that the HUD announces while this checkpoint is the next one. */
   readonly task?: Task;
 }

@@ -20,7 +20,8 @@ export function updateRouteProgress(
   vehicle: VehicleState,
 ): RouteProgress {
   const checkpoint = course.checkpoints.at(progress.nextCheckpointIndex);
-  const hasPassedCheckpoint = checkpoint !== undefined && isAtCheckpoint(checkpoint, vehicle);
+  const hasPassedCheckpoint =
+    checkpoint !== undefined && measureDistanceM(checkpoint, vehicle.pose) <= checkpoint.radiusM;
   const isInGoal = course.goal !== null && isPointInBox(vehicle.pose, course.goal);
   return {
     nextCheckpointIndex: progress.nextCheckpointIndex + (hasPassedCheckpoint ? 1 : 0),
@@ -31,9 +32,4 @@ export function updateRouteProgress(
 /** Returns the next checkpoint, or the goal after the last one; `null` in a free drive. */
 export function getNextTarget(course: Course, progress: RouteProgress): Checkpoint | Goal | null {
   return course.checkpoints.at(progress.nextCheckpointIndex) ?? course.goal;
-}
-
-function isAtCheckpoint(checkpoint: Checkpoint, vehicle: VehicleState): boolean {
-  const isGearAccepted = checkpoint.gear === undefined || checkpoint.gear === vehicle.gear;
-  return isGearAccepted && measureDistanceM(checkpoint, vehicle.pose) <= checkpoint.radiusM;
 }
