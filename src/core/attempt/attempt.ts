@@ -26,3 +26,8 @@ export interface BestResult {
   readonly bestAttemptId: string;
   readonly bestDurationSec: number;
 }
+
+export type AttemptFilter = Pick<Attempt, 'courseId' | 'difficulty'>;
+
+/** A course is mastered after this many completed runs in a row on Hard, from the cockpit alone. */
+export const MASTERY_RUN_COUNT = 3;

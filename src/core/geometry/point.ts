@@ -17,3 +17,11 @@ export function measureDistanceM(first: Point, second: Point): number {
 export function listEdges(polygon: readonly Point[]): Segment[] {
   return polygon.map((start, index) => ({ start, end: polygon[(index + 1) % polygon.length] }));
 }
+
+export function measureSegmentDistanceM(point: Point, { start, end }: Segment): number {
+  const deltaX = end.x - start.x;
+  const deltaZ = end.z - start.z;
+  const dotProduct = (point.x - start.x) * deltaX + (point.z - start.z) * deltaZ;
+  const ratio = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (deltaX ** 2 + deltaZ ** 2));
+  return Math.hypot(start.x + deltaX * ratio - point.x, start.z + deltaZ * ratio - point.z);
+}
