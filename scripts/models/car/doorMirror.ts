@@ -1,0 +1,26 @@
+import { PALETTE } from '../../../src/scene/palette';
+import { mixColors } from '../mesh/math';
+import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
+import type { CarStyle } from './surfaces';
+
+/** Adds the left door mirror. */
+export function addDoorMirror(builder: ModelBuilder, { paint, isDetailed }: CarStyle): void {
+  builder.addBox([0.785, 0.968, 0.65], [0.12, 0.026, 0.045], PALETTE.dark, {
+    rotation: [0, 0, 0.3],
+  });
+  const housing = builder.withTransform({
+    position: [0.885, 1.03, 0.63],
+    rotation: [0, 0.25, 0.05],
+  });
+  housing.addRoundedBox([0, 0, 0], [0.19, 0.12, 0.09], paint, {
+    roundness: 0.55,
+    segmentCount: isDetailed ? 12 : 8,
+    finish: FINISH.paint,
+  });
+  housing.addPanel(
+    [0, 0, -0.046],
+    [0.14, 0.08],
+    ({ y }) => mixColors('#4E5F7C', '#B5D9F5', 0.45 + y * 10),
+    { rotation: [0, Math.PI, 0], radius: 0.025, finish: FINISH.emissive },
+  );
+}
