@@ -1,0 +1,65 @@
+import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import type { WebGLRendererParameters } from 'three';
+
+import type { ViewSize } from './camera/viewpoint';
+import { SceneRenderer } from './rendering/SceneRenderer';
+import { createSceneGraph } from './sceneGraph';
+import type { SceneProps } from './sceneProps';
+
+interface SceneCanvasProps extends SceneProps {
+  readonly viewSize: ViewSize;
+  readonly isAppActive: boolean;
+  readonly animatesCameraChanges: boolean;
+}
+
+/** A stopped scene draws one frame when a prop changes. An inactive app draws none. */
+export function SceneCanvas(props: SceneCanvasProps): ReactElement {
+  const activeFrameloop = props.isRunning ? 'always' : 'demand';
+  return (
+    <Canvas
+      flat
+      gl={createRenderer}
+      frameloop={props.isAppActive ? activeFrameloop : 'never'}
+      pointerEvents="none"
+    >
+      <SceneContent {...props} />
+    </Canvas>
+  );
+}
+
+function createRenderer(defaults: object): SceneRenderer {
+  return new SceneRenderer(defaults as WebGLRendererParameters);
+}
+
+function SceneContent(props: SceneCanvasProps): null {
+  const { course, viewSize, isRunning, isAppActive, onFrame, getFrame } = props;
+  const sceneGraph = useMemo(() => createSceneGraph(course, viewSize), [course, viewSize]);
+  const setRootState = useThree((state) => state.set);
+  const requestFrame = useThree((state) => state.invalidate);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+
+  useLayoutEffect(() => {
+    setRootState({ scene: sceneGraph.scene, camera: sceneGraph.camera });
+    return sceneGraph.disposeResources;
+  }, [sceneGraph, setRootState]);
+
+  useEffect(() => requestFrame(), [props, requestFrame]);
+
+  useFrame(({ gl }, deltaSec) => {
+    if (!isAppActive) return;
+    try {
+      const renderer = gl as SceneRenderer;
+      renderer.flushCommands();
+      if (isRunning) onFrame(deltaSec);
+      sceneGraph.showFrame(getFrame(), props, isRunning ? deltaSec : 0);
+      sceneGraph.beginRender(renderer);
+    } catch (error) {
+      setFailure({ error });
+    }
+  });
+
+  // An error boundary sees only what is thrown during a React render.
+  if (failure) throw failure.error;
+  return null;
+}

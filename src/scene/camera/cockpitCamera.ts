@@ -1,0 +1,49 @@
+import { MathUtils } from 'three';
+
+import type { TrafficSide } from '../../core/course/course';
+import { toWorldPoint } from '../../core/geometry/pose';
+import { RAD_PER_DEG } from '../../core/units';
+import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../core/vehicle/steering';
+import { EYE_POINT, getDriverSideSign } from '../car/carLayout';
+import type { FollowVehicle } from './cameraInput';
+import { smoothValue } from './smoothing';
+
+const LENSES = {
+  landscape: { horizontalFieldRad: 90 * RAD_PER_DEG, centerYRatio: 0.47 },
+  portrait: { horizontalFieldRad: 64 * RAD_PER_DEG, centerYRatio: 0.48 },
+};
+const FULL_LOCK_LEAD_RAD = 14 * RAD_PER_DEG;
+const LEAD_DECAY_SEC = 0.5;
+const LOOK_DECAY_SEC = 0.07;
+/** A driver who looks over a shoulder leans to that side. The lean starts past a quarter turn. */
+const SHOULDER_LEAN_M = 0.14;
+
+export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
+  const eyeLeftM = getDriverSideSign(trafficSide) * EYE_POINT.lateralM;
+  let leadRad = 0;
+  let headYawRad = 0;
+
+  return ({ vehicle, lookYawRad, smoothingSec, viewSize: { width, height } }) => {
+    const lockRatio =
+      vehicle.gear === 'D' ? vehicle.steeringWheelAngleDeg / MAX_STEERING_WHEEL_ANGLE_DEG : 0;
+    leadRad = smoothValue(leadRad, lockRatio * FULL_LOCK_LEAD_RAD, smoothingSec, LEAD_DECAY_SEC);
+    headYawRad = smoothValue(headYawRad, lookYawRad, smoothingSec, LOOK_DECAY_SEC);
+
+    const leanRatio =
+      Math.sign(headYawRad) * MathUtils.smoothstep(Math.abs(headYawRad), Math.PI / 2, 2.6);
+    const eye = toWorldPoint(vehicle.pose, {
+      forwardM: EYE_POINT.forwardM,
+      leftM: eyeLeftM + leanRatio * SHOULDER_LEAN_M,
+    });
+    const lens = LENSES[width > height ? 'landscape' : 'portrait'];
+    return {
+      pose: { ...eye, heading: vehicle.pose.heading + leadRad + headYawRad },
+      heightM: EYE_POINT.heightM,
+      pitchRad: 6 * RAD_PER_DEG,
+      nearM: 0.12,
+      focalLength: width / 2 / Math.tan(lens.horizontalFieldRad / 2),
+      centerX: width / 2,
+      centerY: height * lens.centerYRatio,
+    };
+  };
+}

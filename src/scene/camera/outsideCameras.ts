@@ -1,0 +1,110 @@
+import { advancePose, type Pose } from '../../core/geometry/pose';
+import { lerp } from '../../core/geometry/scalar';
+import { RAD_PER_DEG } from '../../core/units';
+import { BODY_CENTER_FORWARD_M } from '../../core/vehicle/dimensions';
+import type { ScreenRect } from '../sceneProps';
+import { CLEAR_ZONE_M, type RoadMap } from '../world/roadMap';
+import type { FollowVehicle } from './cameraInput';
+import { smoothAngle, smoothValue } from './smoothing';
+import type { Viewpoint } from './viewpoint';
+
+interface Orbit {
+  /** The ground point in the middle of the free area, and the direction of view. */
+  readonly target: Pose;
+  readonly pitchRad: number;
+  readonly distanceM: number;
+  /** The length at the target's distance that fills the shorter side of the free area. */
+  readonly spanM: number;
+}
+
+const CHASE_DISTANCE_M = 12.5;
+const CHASE_PITCH_RAD = {
+  portrait: 29 * RAD_PER_DEG,
+  landscape: 22 * RAD_PER_DEG,
+  reverse: 48 * RAD_PER_DEG,
+};
+const HEADING_DECAY_SEC = 0.45;
+const GEAR_DECAY_SEC = 0.4;
+const PITCH_DECAY_SEC = 0.25;
+const TOP_DOWN_HEADING_DECAY_M = 4;
+
+/**
+ * Follows from behind. In R it rises and frames the ground behind the car. It does not turn
+ * around, so that left on the screen remains left on the steering wheel.
+ */
+export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
+  let heading = 0;
+  let reverseRatio = 0;
+  let pitchRad = 0;
+
+  /** Returns a pitch from `minPitchRad` up that keeps the camera short of the tall scenery. */
+  function findClearPitchRad(target: Pose, minPitchRad: number): number {
+    const groundDistanceM = CHASE_DISTANCE_M * Math.cos(minPitchRad);
+    const roadDistanceM = roadMap.measureDistanceM(
+      advancePose(target, -groundDistanceM, 0),
+      groundDistanceM,
+    );
+    const excessM = Math.max(roadDistanceM - CLEAR_ZONE_M, 0);
+    return Math.acos((groundDistanceM - excessM) / CHASE_DISTANCE_M);
+  }
+
+  return ({ vehicle, smoothingSec, viewSize, freeArea }) => {
+    heading = smoothAngle(heading, vehicle.pose.heading, smoothingSec, HEADING_DECAY_SEC);
+    reverseRatio = smoothValue(
+      reverseRatio,
+      vehicle.gear === 'R' ? 1 : 0,
+      smoothingSec,
+      GEAR_DECAY_SEC,
+    );
+    const target = { ...advancePose(vehicle.pose, lerp(3.3, 0.2, reverseRatio), 0), heading };
+    const forwardPitchRad =
+      CHASE_PITCH_RAD[viewSize.width > viewSize.height ? 'landscape' : 'portrait'];
+    const minPitchRad = lerp(forwardPitchRad, CHASE_PITCH_RAD.reverse, reverseRatio);
+    pitchRad = smoothValue(
+      pitchRad,
+      findClearPitchRad(target, minPitchRad),
+      smoothingSec,
+      PITCH_DECAY_SEC,
+    );
+    // The car looks longer from a steeper angle, so the span grows with the pitch.
+    return toViewpoint(
+      { target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM: 6.6 + 3.6 * pitchRad },
+      freeArea,
+    );
+  };
+}
+
+/**
+ * Looks down on the car. It turns only as the car drives forward, so the street stays fixed on
+ * the screen during a reverse manoeuvre and the car's angle to it is plain to see.
+ */
+export function createTopDownCamera(): FollowVehicle {
+  let heading = 0;
+  let leadM = 0;
+
+  return ({ vehicle, smoothingSec, travelM, freeArea }) => {
+    const forwardTravelM = smoothingSec === Infinity ? Infinity : Math.max(travelM, 0);
+    heading = smoothAngle(heading, vehicle.pose.heading, forwardTravelM, TOP_DOWN_HEADING_DECAY_M);
+    leadM = smoothValue(leadM, vehicle.gear === 'R' ? -1.5 : 1.8, smoothingSec, GEAR_DECAY_SEC);
+    const target = { ...advancePose(vehicle.pose, BODY_CENTER_FORWARD_M + leadM, 0), heading };
+    return toViewpoint(
+      { target, pitchRad: 76 * RAD_PER_DEG, distanceM: 34, spanM: 12.5 },
+      freeArea,
+    );
+  };
+}
+
+function toViewpoint(
+  { target, pitchRad, distanceM, spanM }: Orbit,
+  freeArea: ScreenRect,
+): Viewpoint {
+  return {
+    pose: advancePose(target, -distanceM * Math.cos(pitchRad), 0),
+    heightM: distanceM * Math.sin(pitchRad),
+    pitchRad,
+    nearM: distanceM / 6,
+    focalLength: (Math.min(freeArea.width, freeArea.height) * distanceM) / spanM,
+    centerX: freeArea.left + freeArea.width / 2,
+    centerY: freeArea.top + freeArea.height / 2,
+  };
+}

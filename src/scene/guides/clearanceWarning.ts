@@ -1,0 +1,57 @@
+import { Color, MathUtils, Vector4 } from 'three';
+
+import { measureHeading } from '../../core/geometry/polyline';
+import { toWorldPoint, type LocalPoint } from '../../core/geometry/pose';
+import { clamp } from '../../core/geometry/scalar';
+import { PROXIMITY_RANGE_M } from '../../core/simulation/simulationState';
+import {
+  BODY_WIDTH_M,
+  FRONT_BUMPER_FORWARD_M,
+  REAR_OVERHANG_M,
+} from '../../core/vehicle/dimensions';
+import { PALETTE } from '../palette';
+import { getDecalTint, type Materials } from '../rendering/materials';
+import { applyPose, createMesh, ORIGIN } from '../rendering/meshes';
+import type { Guide } from './guide';
+import { createRingGeometry, type Ring } from './rings';
+
+const ARCS: readonly Ring[] = [0.14, 0.34, 0.54].map((innerRadiusM) => ({
+  innerRadiusM,
+  outerRadiusM: innerRadiusM + 0.11,
+  color: PALETTE.white,
+  alpha: 1,
+  halfAngleRad: 0.95,
+}));
+const NEAR_TINT = toTint(PALETTE.contact);
+const FAR_TINT = toTint(PALETTE.warning);
+
+/** Shows arcs from the body toward the nearest obstacle, which fade in and turn red as it nears. */
+export function createClearanceWarning(materials: Materials): Guide {
+  const root = createMesh(createRingGeometry([ORIGIN], ARCS), materials, 'clearanceWarning');
+
+  return {
+    root,
+    showFrame({ vehicle: { pose }, proximity }) {
+      root.visible = proximity !== null;
+      if (proximity === null) return;
+      const bodyPoint = toWorldPoint(pose, findNearestBodyPoint(proximity.localPoint));
+      const heading = measureHeading(bodyPoint, toWorldPoint(pose, proximity.localPoint));
+      const rangeRatio = proximity.clearanceM / PROXIMITY_RANGE_M;
+      applyPose(root, { ...bodyPoint, heading });
+      getDecalTint(materials.clearanceWarning)
+        .lerpVectors(NEAR_TINT, FAR_TINT, MathUtils.smoothstep(rangeRatio, 0.25, 0.6))
+        .setW(1 - MathUtils.smoothstep(rangeRatio, 0.75, 1));
+    },
+  };
+}
+
+function findNearestBodyPoint({ forwardM, leftM }: LocalPoint): LocalPoint {
+  return {
+    forwardM: clamp(forwardM, -REAR_OVERHANG_M, FRONT_BUMPER_FORWARD_M),
+    leftM: clamp(leftM, -BODY_WIDTH_M / 2, BODY_WIDTH_M / 2),
+  };
+}
+
+function toTint(color: string): Vector4 {
+  return new Vector4(...new Color(color).convertLinearToSRGB().toArray());
+}

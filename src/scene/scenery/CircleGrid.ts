@@ -1,0 +1,47 @@
+import { measureDistanceM, type Point } from '../../core/geometry/point';
+
+interface Circle {
+  readonly center: Point;
+  readonly radiusM: number;
+}
+
+/** Exceeds the row count of any course, so that each cell has its own key. */
+const KEYS_PER_COLUMN = 4096;
+
+/** A spatial hash of circles. Unlike Flatbush, it takes additions between queries. */
+export class CircleGrid {
+  private readonly circlesByCell = new Map<number, Circle[]>();
+
+  constructor(private readonly cellSizeM: number) {}
+
+  addCircle(center: Point, radiusM: number): void {
+    for (const key of this.listCellKeys(center, radiusM)) {
+      const circles = this.circlesByCell.get(key) ?? [];
+      circles.push({ center, radiusM });
+      this.circlesByCell.set(key, circles);
+    }
+  }
+
+  overlapsCircle(center: Point, radiusM: number): boolean {
+    const isOverlapping = (other: Circle): boolean =>
+      measureDistanceM(center, other.center) < radiusM + other.radiusM;
+    return this.listCellKeys(center, radiusM).some((key) =>
+      this.circlesByCell.get(key)?.some(isOverlapping),
+    );
+  }
+
+  private listCellKeys({ x, z }: Point, radiusM: number): number[] {
+    const { cellSizeM } = this;
+    const keys: number[] = [];
+    for (
+      let column = Math.floor((x - radiusM) / cellSizeM);
+      column * cellSizeM <= x + radiusM;
+      column++
+    ) {
+      for (let row = Math.floor((z - radiusM) / cellSizeM); row * cellSizeM <= z + radiusM; row++) {
+        keys.push(column * KEYS_PER_COLUMN + row);
+      }
+    }
+    return keys;
+  }
+}

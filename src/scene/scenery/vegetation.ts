@@ -1,0 +1,60 @@
+import type { Point } from '../../core/geometry/point';
+import type { Pose } from '../../core/geometry/pose';
+import type { PropName } from '../models/props';
+import type { SitePlan } from './SitePlan';
+
+export const TREE_NAMES: readonly PropName[] = [
+  'roundTree',
+  'roundTree',
+  'roundTree',
+  'roundTree',
+  'poplar',
+  'conifer',
+];
+const WOODLAND_TREE_NAMES: readonly PropName[] = ['distantTree', 'distantTree', 'conifer'];
+
+interface Row {
+  readonly spacingM: number;
+  readonly setbackM: number;
+  /** The largest random displacement along each axis. */
+  readonly jitterM: number;
+}
+
+/** Adds one of `names` near `point`, with a random heading and size. */
+export function addPlant(
+  plan: SitePlan,
+  names: readonly PropName[],
+  point: Point,
+  { jitterM = 0, scale = 1 } = {},
+): void {
+  const { getNumber, pickItem } = plan.random;
+  const pose: Pose = {
+    x: point.x + getNumber(-jitterM, jitterM),
+    z: point.z + getNumber(-jitterM, jitterM),
+    heading: getNumber(0, 2 * Math.PI),
+  };
+  plan.tryAddProp(pickItem(names), pose, scale * getNumber(0.9, 1.2));
+}
+
+/** Adds a row of plants along the curbs that the player passes. */
+export function addPlantRow(
+  plan: SitePlan,
+  names: readonly PropName[],
+  { spacingM, setbackM, jitterM }: Row,
+): void {
+  for (const pose of plan.listRoadsidePoses(spacingM, setbackM)) {
+    if (plan.isNearRoute(pose)) addPlant(plan, names, pose, { jitterM });
+  }
+}
+
+/** Adds a row of large, simple trees along all the curbs. */
+export function addWoodlandRow(plan: SitePlan, { spacingM, setbackM, jitterM }: Row): void {
+  for (const pose of plan.listRoadsidePoses(spacingM, setbackM)) {
+    addPlant(plan, WOODLAND_TREE_NAMES, pose, { jitterM, scale: 1.05 + setbackM / 45 });
+  }
+}
+
+export function addHedgeRow(plan: SitePlan, setbackM: number): void {
+  for (const pose of plan.listRoadsidePoses(4.2, setbackM))
+    plan.tryAddBorder('hedge', pose, setbackM - 0.6);
+}

@@ -1,0 +1,66 @@
+import { Frustum, Group, Matrix4, type Camera } from 'three';
+
+import skyModel from '../../../assets/models/sky.json';
+import type { Course } from '../../core/course/course';
+import { loadModel } from '../models/mergeModels';
+import type { Materials } from '../rendering/materials';
+import { createMesh, LAYERS } from '../rendering/meshes';
+import { planScenery } from '../scenery/planScenery';
+import { listFixtures } from './fixtures';
+import { createCurbGeometry, createGroundGeometry } from './ground';
+import { createPropBatch, splitPlacements } from './propBatch';
+import { listRoadEdges } from './roadEdge';
+import type { RoadMap } from './roadMap';
+import { createSignalLenses } from './signalLenses';
+
+/** Each band of props along z costs one draw call in each view that reaches it. */
+const BAND_DEPTH_M = 48;
+
+/** Everything on a course that does not move. */
+export interface World {
+  readonly root: Group;
+  showLightPhases(runTimeSec: number): void;
+  /** Call before each view is drawn. */
+  cullProps(camera: Camera, showsSceneryShadows: boolean): void;
+}
+
+export function createWorld(course: Course, roadMap: RoadMap, materials: Materials): World {
+  const edges = listRoadEdges(course.road);
+  const fixtures = listFixtures(course, roadMap);
+  const scenery = planScenery({ course, edges, roadMap, fixtures });
+  const signalLenses = createSignalLenses(course, roadMap, materials);
+  const sceneryShadows = createPropBatch(scenery, 'shadow', materials, LAYERS.mainView);
+  const batches = [
+    sceneryShadows,
+    createPropBatch(fixtures, 'shadow', materials),
+    ...splitPlacements([...fixtures, ...scenery], 'z', BAND_DEPTH_M).map((band) =>
+      createPropBatch(band, 'model', materials),
+    ),
+  ];
+
+  const root = new Group().add(
+    createMesh(loadModel(skyModel), materials, 'sky'),
+    createMesh(createGroundGeometry(course, edges), materials, 'ground'),
+    createMesh(createCurbGeometry(course, edges), materials, 'curb'),
+    ...batches.map(({ mesh }) => mesh),
+    ...signalLenses.meshes,
+  );
+  root.traverse((object) => {
+    object.matrixAutoUpdate = false;
+  });
+
+  const frustum = new Frustum();
+  const viewProjection = new Matrix4();
+  return {
+    root,
+    showLightPhases: signalLenses.showPhases,
+    cullProps(camera, showsSceneryShadows) {
+      viewProjection.multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
+      frustum.setFromProjectionMatrix(viewProjection);
+      for (const batch of batches) {
+        if (batch.mesh.layers.test(camera.layers)) batch.cullCells(frustum);
+      }
+      sceneryShadows.mesh.visible &&= showsSceneryShadows;
+    },
+  };
+}
