@@ -3,7 +3,7 @@ import type { Gear } from '../../core/vehicle/vehicleState';
 export type CueAction =
   /** Drive on in `gear`, with the wheel at the mark. The mark can move while the car rolls. */
   | 'go'
-  /** Like `go`, but slow down: a stop or a large turn of the wheel is near, or the car is fast. */
+  /** Like `go`, but slowly: there is little room, a stop or a turn is near, or the car is fast. */
   | 'slow'
   /** Brake to a standstill now. */
   | 'stop'
@@ -26,7 +26,7 @@ export interface Cue {
   readonly action: CueAction;
   /** The gear that the path needs here. */
   readonly gear: Gear;
-  /** The target of the steering wheel: a multiple of 90° up to ±540°, positive to the left. */
+  /** The target of the steering wheel: a multiple of 45° up to ±540°, positive to the left. */
   readonly steeringMarkDeg: number;
   readonly target: CueTarget;
   /** Distance along the path to `target`; never negative. */

@@ -1,14 +1,25 @@
-// A critically damped response with a distance constant of 1.7 m.
 import type { PositionedSegment } from '../../core/path/drivePath';
 import {
   computeSteeringWheelAngleDeg,
   MAX_STEERING_RATE_DEG_PER_SEC,
 } from '../../core/vehicle/steering';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
-import { measurePathError } from './pathError';
+import { measurePathError, type PathError } from './pathError';
 
-const LATERAL_GAIN_PER_M2 = 0.36;
-const HEADING_GAIN_PER_M = 1.2;
+/** The distance constant with which the path follower removes an error. */
+export const FOLLOWER_RESPONSE_M = 1 / 0.6;
+
+/**
+ * Returns the curvature to add to that of `segment`, so that the path error decays with a
+ * critically damped response whose distance constant is `responseM`.
+ */
+export function computeFeedbackPerM(
+  segment: PositionedSegment,
+  { lateralM, headingRad }: PathError,
+  responseM = FOLLOWER_RESPONSE_M,
+): number {
+  return -(lateralM / responseM + 2 * headingRad * Math.sign(segment.lengthM)) / responseM;
+}
 
 /**
  * Returns the steering wheel angle that keeps the car on `segments[segmentIndex]`. The change to
@@ -30,9 +41,5 @@ export function computeSteeringCommandDeg(
       (Math.abs(vehicle.speedMps) * changeDeg) / MAX_STEERING_RATE_DEG_PER_SEC;
     if (error.remainingM < changeDistanceM / 2) curvaturePerM = nextSegment.curvaturePerM;
   }
-
-  const feedbackPerM =
-    LATERAL_GAIN_PER_M2 * error.lateralM +
-    HEADING_GAIN_PER_M * error.headingRad * Math.sign(segment.lengthM);
-  return computeSteeringWheelAngleDeg(curvaturePerM - feedbackPerM);
+  return computeSteeringWheelAngleDeg(curvaturePerM + computeFeedbackPerM(segment, error));
 }

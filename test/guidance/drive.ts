@@ -1,0 +1,76 @@
+import type { TrafficSide } from '../../src/core/course/course';
+import type { Difficulty } from '../../src/core/course/difficulty';
+import type { DrivePath } from '../../src/core/path/drivePath';
+import type { Recording } from '../../src/core/replay/recording';
+import { countEvents } from '../../src/core/simulation/runEvent';
+import { createRunLoop, MAX_FRAME_DELTA_SEC } from '../../src/core/simulation/runLoop';
+import {
+  createInitialState,
+  createSimulationContext,
+  type SimulationContext,
+  type SimulationState,
+} from '../../src/core/simulation/simulationState';
+import type { Driver } from '../../src/core/simulation/stepSimulation';
+import { COURSE_CATALOG, loadCourse } from '../../src/courses/catalog';
+
+/** Longer than any wait at a light. */
+const STANDSTILL_TIMEOUT_SEC = 15;
+
+export const GOAL_COURSE_IDS = COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive).map(
+  ({ id }) => id,
+);
+
+export interface Run {
+  readonly finalState: SimulationState;
+  getRecording(): Recording;
+}
+
+interface RunOptions {
+  readonly initialState?: SimulationState;
+  readonly shouldStop?: (state: SimulationState) => boolean;
+}
+
+export function createContext(
+  courseId: string,
+  difficulty: Difficulty = 'easy',
+  trafficSide: TrafficSide = 'right',
+): SimulationContext {
+  return createSimulationContext(loadCourse(courseId, trafficSide), difficulty);
+}
+
+export function getReferencePath({ course }: SimulationContext): DrivePath {
+  if (course.referencePath === null)
+    throw new RangeError(`Course "${course.id}" has no referencePath`);
+  return course.referencePath;
+}
+
+/** Drives until the run ends, `shouldStop` holds, or the car has stood for the timeout. */
+export function driveRun(
+  context: SimulationContext,
+  driver: Driver,
+  { initialState = createInitialState(context), shouldStop = () => false }: RunOptions = {},
+): Run {
+  const runLoop = createRunLoop(context, initialState);
+  let state = initialState;
+  let standstillSec = 0;
+  while (state.outcome === null && standstillSec < STANDSTILL_TIMEOUT_SEC && !shouldStop(state)) {
+    runLoop.advanceFrame(MAX_FRAME_DELTA_SEC, driver);
+    const hasMoved = runLoop.getState().odometerM > state.odometerM;
+    standstillSec = hasMoved ? 0 : standstillSec + MAX_FRAME_DELTA_SEC;
+    state = runLoop.getState();
+  }
+  return { finalState: state, getRecording: runLoop.getRecording };
+}
+
+export function hasContact(state: SimulationState): boolean {
+  return countEvents(state.events, 'curbHit') > 0;
+}
+
+/** Tells whether the run is completed without a contact or a red light. */
+export function isCleanCompletion(state: SimulationState): boolean {
+  return (
+    state.outcome?.status === 'completed' &&
+    !hasContact(state) &&
+    countEvents(state.events, 'redLight') === 0
+  );
+}
