@@ -2,11 +2,18 @@ import { writeFileSync } from 'node:fs';
 
 import { BODY_CENTER_FORWARD_M } from '../../src/core/vehicle/dimensions';
 import type { BakedModel } from '../../src/scene/models/bakedModel';
-import { addCarShadow, addPlayerCar, addPlayerDoorMirrors, PARKED_CAR } from './car/car';
+import {
+  addCarShadow,
+  addPlayerCar,
+  addPlayerDoorMirrors,
+  addPlayerSides,
+  addPlayerWheel,
+  PARKED_CAR,
+  SIMPLE_PARKED_CAR,
+} from './car/car';
 import { addLitBrakeLamps, addLitReverseLamps } from './car/lamps';
-import { addWheel } from './car/wheel';
 import { addCabin } from './cockpit/cabin';
-import { addInstruments, addNeedle } from './cockpit/instruments';
+import { addNeedle, addWarningArcs } from './cockpit/instruments';
 import { addSteeringWheel } from './cockpit/steeringWheel';
 import { bakeModel, bakeProp } from './mesh/bakeModel';
 import type { AddParts } from './mesh/ModelBuilder';
@@ -41,13 +48,14 @@ writeAsset('car', {
   brakeLamps: bakeCarPart(addLitBrakeLamps),
   reverseLamps: bakeCarPart(addLitReverseLamps),
   shadow: bakeCarPart(addCarShadow),
-  wheel: bakeModel(addWheel),
+  sides: bakeCarPart(addPlayerSides),
+  wheel: bakeModel(addPlayerWheel),
 });
 
 writeAsset('cockpit', {
   cabin: bakeCarPart(addCabin),
   doorMirrors: bakeCarPart(addPlayerDoorMirrors),
-  instruments: bakeModel(addInstruments),
+  warningArcs: bakeModel(addWarningArcs),
   needle: bakeModel(addNeedle),
   steeringWheel: bakeModel(addSteeringWheel),
 });
@@ -60,6 +68,7 @@ writeAsset('signalLenses', {
 
 writeAsset('props', {
   parkedCar: bakeProp(PARKED_CAR),
+  simpleParkedCar: bakeProp(SIMPLE_PARKED_CAR),
   school: bakeProp(SCHOOL),
   signal: bakeProp(SIGNAL),
   cottage: bakeProp(houses.COTTAGE),
@@ -67,14 +76,16 @@ writeAsset('props', {
   gabledHouse: bakeProp(houses.GABLED_HOUSE),
   gardenPath: bakeProp(houses.GARDEN_PATH),
   roundTree: bakeProp(plants.ROUND_TREE),
-  distantTree: bakeProp(plants.DISTANT_TREE),
+  simpleTree: bakeProp(plants.SIMPLE_TREE),
   poplar: bakeProp(plants.POPLAR),
   conifer: bakeProp(plants.CONIFER),
   bush: bakeProp(plants.BUSH),
   hedge: bakeProp(plants.HEDGE),
+  simpleHedge: bakeProp(plants.SIMPLE_HEDGE),
   flowers: bakeProp(plants.FLOWERS),
   grassTuft: bakeProp(plants.GRASS_TUFT),
   cone: bakeProp(streetFurniture.CONE),
+  simpleCone: bakeProp(streetFurniture.SIMPLE_CONE),
   pole: bakeProp(streetFurniture.POLE),
   lampPost: bakeProp(streetFurniture.LAMP_POST),
   fence: bakeProp(streetFurniture.FENCE),

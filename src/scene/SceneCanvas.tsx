@@ -1,6 +1,5 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
-import type { WebGLRendererParameters } from 'three';
 
 import type { ViewSize } from './camera/viewpoint';
 import { SceneRenderer } from './rendering/SceneRenderer';
@@ -15,29 +14,29 @@ interface SceneCanvasProps extends SceneProps {
 
 /** A stopped scene draws one frame when a prop changes. An inactive app draws none. */
 export function SceneCanvas(props: SceneCanvasProps): ReactElement {
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  // An error boundary sees only what is thrown during a React render.
+  if (failure) throw failure.error;
+
+  const handleError = (error: unknown): void => setFailure({ error });
   const activeFrameloop = props.isRunning ? 'always' : 'demand';
   return (
     <Canvas
       flat
-      gl={createRenderer}
+      gl={(defaults) => new SceneRenderer(defaults, handleError)}
       frameloop={props.isAppActive ? activeFrameloop : 'never'}
       pointerEvents="none"
     >
-      <SceneContent {...props} />
+      <SceneContent {...props} onError={handleError} />
     </Canvas>
   );
 }
 
-function createRenderer(defaults: object): SceneRenderer {
-  return new SceneRenderer(defaults as WebGLRendererParameters);
-}
-
-function SceneContent(props: SceneCanvasProps): null {
-  const { course, viewSize, isRunning, isAppActive, onFrame, getFrame } = props;
+function SceneContent(props: SceneCanvasProps & { onError: (error: unknown) => void }): null {
+  const { course, viewSize, isRunning, isAppActive, onFrame, getFrame, onError } = props;
   const sceneGraph = useMemo(() => createSceneGraph(course, viewSize), [course, viewSize]);
   const setRootState = useThree((state) => state.set);
   const requestFrame = useThree((state) => state.invalidate);
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
   useLayoutEffect(() => {
     setRootState({ scene: sceneGraph.scene, camera: sceneGraph.camera });
@@ -55,11 +54,9 @@ function SceneContent(props: SceneCanvasProps): null {
       sceneGraph.showFrame(getFrame(), props, isRunning ? deltaSec : 0);
       sceneGraph.beginRender(renderer);
     } catch (error) {
-      setFailure({ error });
+      onError(error);
     }
   });
 
-  // An error boundary sees only what is thrown during a React render.
-  if (failure) throw failure.error;
   return null;
 }

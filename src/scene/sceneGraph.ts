@@ -79,18 +79,9 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
 
   // `manual` keeps fiber from replacing the projection matrix.
   const camera = Object.assign(new PerspectiveCamera(), { manual: true });
-  camera.layers.enable(LAYERS.mainView);
 
   let previousVehicle: SceneFrame['vehicle'] | null = null;
   let areMaterialsCompiled = false;
-
-  function selectInterior(isInside: boolean): void {
-    cockpit.root.visible = isInside;
-    for (const layer of [LAYERS.outsideView, LAYERS.carExterior]) {
-      if (isInside) camera.layers.disable(layer);
-      else camera.layers.enable(layer);
-    }
-  }
 
   return {
     scene,
@@ -100,17 +91,22 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
       const { cameraMode, freeArea } = options;
       const { isJump, travelM } = measureMotion(previousVehicle, vehicle, deltaSec);
       const smoothingSec = isJump ? Infinity : deltaSec;
+      const smoothingM = isJump ? Infinity : travelM;
       previousVehicle = vehicle;
       adaptiveQuality.recordFrame(deltaSec);
 
-      const cameraInput = { vehicle, lookYawRad, smoothingSec, travelM, viewSize, freeArea };
+      const cameraInput = { vehicle, lookYawRad, smoothingSec, smoothingM, viewSize, freeArea };
       const viewpoint = cameraRig.followVehicle(
         cameraInput,
         cameraMode,
         options.animatesCameraChanges,
       );
       applyViewpoint(camera, viewpoint, viewSize, adaptiveQuality.getQuality().drawDistanceM);
-      selectInterior(viewpoint.heightM < CABIN_HEIGHT_M);
+      camera.layers.set(
+        viewpoint.heightM < CABIN_HEIGHT_M ? LAYERS.cockpitView : LAYERS.outsideView,
+      );
+      camera.layers.enable(LAYERS.mainView);
+      camera.layers.enable(LAYERS.allViews);
       mirrors.followVehicle(
         vehicle,
         smoothingSec,
@@ -119,7 +115,7 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
 
       applyPose(carRoot, vehicle.pose);
       playerCar.showVehicle(vehicle, travelM);
-      cockpit.showVehicle(vehicle, lookYawRad);
+      cockpit.showFrame(frame);
       world.showLightPhases(frame.runTimeSec);
       for (const guide of guides) guide.showFrame(frame, options);
       scene.updateMatrixWorld();
@@ -127,8 +123,6 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
     beginRender(renderer) {
       if (!areMaterialsCompiled) compileMaterials(renderer, materials, camera);
       areMaterialsCompiled = true;
-      // Each view clears only the depth, so that the main view keeps the mirror images.
-      renderer.autoClearColor = false;
       renderer.clear();
       mirrors.drawImages(renderer, scene);
     },

@@ -1,12 +1,10 @@
 import type { Course } from '../core/course/course';
 import type { DrivePath } from '../core/path/drivePath';
 import type { Recording } from '../core/replay/recording';
+import type { CameraMode } from '../core/settings/cameraMode';
 import type { Proximity } from '../core/simulation/obstacleIndex';
 import type { RunEvent } from '../core/simulation/runEvent';
 import type { VehicleState } from '../core/vehicle/vehicleState';
-
-export const CAMERA_MODES = ['chase', 'cockpit', 'topDown'] as const;
-export type CameraMode = (typeof CAMERA_MODES)[number];
 
 export const MIRROR_IDS = ['left', 'rear', 'right'] as const;
 export type MirrorId = (typeof MIRROR_IDS)[number];

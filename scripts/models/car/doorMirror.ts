@@ -1,10 +1,10 @@
 import { PALETTE } from '../../../src/scene/palette';
 import { mixColors } from '../mesh/math';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
-import type { CarStyle } from './surfaces';
+import type { CarStyle } from './carStyle';
 
 /** Adds the left door mirror. */
-export function addDoorMirror(builder: ModelBuilder, { paint, isDetailed }: CarStyle): void {
+export function addDoorMirror(builder: ModelBuilder, { paint, subdivisionCount }: CarStyle): void {
   builder.addBox([0.785, 0.968, 0.65], [0.12, 0.026, 0.045], PALETTE.dark, {
     rotation: [0, 0, 0.3],
   });
@@ -12,9 +12,9 @@ export function addDoorMirror(builder: ModelBuilder, { paint, isDetailed }: CarS
     position: [0.885, 1.03, 0.63],
     rotation: [0, 0.25, 0.05],
   });
-  housing.addRoundedBox([0, 0, 0], [0.19, 0.12, 0.09], paint, {
+  housing.addSuperellipsoid([0, 0, 0], [0.19, 0.12, 0.09], paint, {
     roundness: 0.55,
-    segmentCount: isDetailed ? 12 : 8,
+    segmentCount: 2 * subdivisionCount ** 2,
     finish: FINISH.paint,
   });
   housing.addPanel(

@@ -2,7 +2,7 @@ import { PALETTE } from '../../../src/scene/palette';
 import { mixColors } from '../mesh/math';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import { addCabinPatch, type Patch, type Station } from './patches';
-import type { CarStyle } from './surfaces';
+import type { CarStyle } from './carStyle';
 
 const WINDSCREEN: Station[] = [
   [0, 0.13, 0.95],
@@ -52,15 +52,17 @@ const CHROME_STRIP: Patch = {
 };
 
 /** Adds the left half of the windows. */
-export function addGlazing(builder: ModelBuilder, { isDetailed }: CarStyle): void {
-  const rowCount = isDetailed ? 4 : 2;
-  addCabinPatch(builder, COWL);
+export function addGlazing(
+  builder: ModelBuilder,
+  { hasSmallParts, subdivisionCount }: CarStyle,
+): void {
+  const rowCount = subdivisionCount;
   for (const stations of [WINDSCREEN, SIDE_WINDOWS, REAR_WINDOW]) {
     addCabinPatch(builder, {
       stations,
       color: (heightRatio) => mixColors('#0C1522', '#27405C', heightRatio),
       finish: FINISH.glass,
-      columnCount: isDetailed ? 3 : 2,
+      columnCount: subdivisionCount,
       rowCount,
     });
   }
@@ -74,5 +76,7 @@ export function addGlazing(builder: ModelBuilder, { isDetailed }: CarStyle): voi
       rowCount,
     });
   }
-  if (isDetailed) addCabinPatch(builder, CHROME_STRIP);
+  if (!hasSmallParts) return;
+  addCabinPatch(builder, COWL);
+  addCabinPatch(builder, CHROME_STRIP);
 }

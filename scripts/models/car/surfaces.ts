@@ -9,12 +9,6 @@ import {
 } from '../../../src/core/vehicle/dimensions';
 import { interpolateKeys, type Keys, type Triple } from '../mesh/math';
 
-export interface CarStyle {
-  readonly paint: string;
-  /** The player's car is detailed; a parked car has a third of its triangles. */
-  readonly isDetailed: boolean;
-}
-
 /** The car's origin in model space is the ground under the center of its body. */
 export const AXLE_POSITIONS_Z = [WHEELBASE_M - BODY_CENTER_FORWARD_M, -BODY_CENTER_FORWARD_M];
 export const SILL_HEIGHT_M = 0.19;

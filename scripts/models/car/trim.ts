@@ -1,8 +1,9 @@
 import { PALETTE } from '../../../src/scene/palette';
 import { scaleColor } from '../mesh/math';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
+import type { CarStyle } from './carStyle';
 import { addBodyPatch, addRearPatch, type Patch, type Station } from './patches';
-import { findArcM, type CarStyle } from './surfaces';
+import { findArcM } from './surfaces';
 
 const BLACK_PLASTIC = { color: '#20252F', finish: FINISH.satin };
 const CHROME = { color: '#CFD8E4', finish: FINISH.paint, offsetM: 0.015 };
@@ -59,11 +60,12 @@ const DOOR_SEAMS = [
 export function addTrim(builder: ModelBuilder, style: CarStyle): void {
   addBodyPatch(builder, GRILLE);
   addBodyPatch(builder, AIR_INTAKE);
-  addRearPatch(builder, REAR_VALANCE);
-  addDoorDetails(builder, style);
+  addRearPatch(builder, { ...REAR_VALANCE, columnCount: style.subdivisionCount });
+
   for (const patch of createNumberPlate(0.385)) addBodyPatch(builder, patch);
   for (const patch of createNumberPlate(0.655)) addRearPatch(builder, patch);
-  if (!style.isDetailed) return;
+  if (!style.hasSmallParts) return;
+  addDoorDetails(builder, style);
   addBodyPatch(builder, FOG_LAMP_RECESS);
   addBodyPatch(builder, { stations: createBand(0, 0.41, 0.62, 0.013), ...CHROME });
   addRearPatch(builder, {
@@ -77,7 +79,7 @@ export function addTrim(builder: ModelBuilder, style: CarStyle): void {
   });
 }
 
-function addDoorDetails(builder: ModelBuilder, { paint, isDetailed }: CarStyle): void {
+function addDoorDetails(builder: ModelBuilder, { paint, subdivisionCount }: CarStyle): void {
   const sill = createBand(findArcM(0.86), findArcM(-0.96), 0.185, 0.08);
   addBodyPatch(builder, { stations: sill, ...BLACK_PLASTIC });
   for (const { z, y } of DOOR_HANDLES) {
@@ -95,7 +97,7 @@ function addDoorDetails(builder: ModelBuilder, { paint, isDetailed }: CarStyle):
       color: scaleColor(paint, 0.25),
       offsetM: 0.006,
       columnCount: 1,
-      rowCount: isDetailed ? 9 : 5,
+      rowCount: 3 * subdivisionCount,
     });
   }
 }

@@ -3,6 +3,7 @@ import { LatheGeometry, Vector2 } from 'three';
 import { WHEEL_RADIUS_M } from '../../../src/scene/car/carLayout';
 import { createRange, FULL_TURN_RAD, type Keys, type Triple } from '../mesh/math';
 import { FINISH, type Finish, type ModelBuilder } from '../mesh/ModelBuilder';
+import type { CarDetail } from './carStyle';
 
 const ALLOY_COLOR = '#DDE3EB';
 const SPOKE_PAIR_COUNT = 5;
@@ -12,6 +13,10 @@ const TIRE_PROFILE: Keys = [
   [WHEEL_RADIUS_M, 0.075],
   [WHEEL_RADIUS_M - 0.03, 0.106],
   [0.23, 0.1],
+];
+const SIMPLE_TIRE_PROFILE: Keys = [
+  [WHEEL_RADIUS_M, -0.1],
+  [WHEEL_RADIUS_M, 0.09],
 ];
 const RIM_PROFILE: Keys = [
   [0.236, 0.104],
@@ -25,8 +30,11 @@ const SPOKE: Triple[] = [
 ];
 
 /** Adds a left wheel, centered on the origin. */
-export function addWheel(builder: ModelBuilder, isDetailed = true): void {
-  const segmentCount = isDetailed ? 22 : 12;
+export function addWheel(
+  builder: ModelBuilder,
+  { hasSmallParts, subdivisionCount }: CarDetail,
+): void {
+  const segmentCount = 2 + 6 * subdivisionCount;
   const addLathe = (profile: Keys, color: string, finish?: Finish): void => {
     const points = profile.map((point) => new Vector2(...point));
     builder.addGeometry(new LatheGeometry(points, segmentCount), color, {
@@ -37,12 +45,12 @@ export function addWheel(builder: ModelBuilder, isDetailed = true): void {
   const face = builder.withTransform({ rotation: [0, Math.PI / 2, 0] });
 
   face.addDisc([0, 0, 0.04], 0.31, '#101319', { segmentCount: 8 });
-  if (isDetailed) {
+  if (hasSmallParts) {
     face.addDisc([0, 0, -0.1], WHEEL_RADIUS_M, '#101319', { rotation: [0, Math.PI, 0] });
     face.addDisc([0, 0, 0.06], 0.15, '#4A515D');
   }
-  addLathe(TIRE_PROFILE, '#23262D');
-  addLathe(RIM_PROFILE, ALLOY_COLOR, FINISH.satin);
+  addLathe(hasSmallParts ? TIRE_PROFILE : SIMPLE_TIRE_PROFILE, '#23262D');
+  if (hasSmallParts) addLathe(RIM_PROFILE, ALLOY_COLOR, FINISH.satin);
   for (const angle of createRange(0, FULL_TURN_RAD, SPOKE_PAIR_COUNT).slice(1)) {
     face
       .withTransform({ rotation: [0, 0, angle] })

@@ -1,9 +1,12 @@
 import { TorusGeometry, Vector3 } from 'three';
 
+import { BODY_CENTER_FORWARD_M } from '../../../src/core/vehicle/dimensions';
+import { EYE_POINT, INSTRUMENTS_MOUNT } from '../../../src/scene/car/carLayout';
 import { PALETTE } from '../../../src/scene/palette';
 import { createRange, interpolateKeys, mixColors, type Keys, type Triple } from '../mesh/math';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import { INTERIOR_COLORS as COLORS } from './colors';
+import { addInstruments } from './instruments';
 
 /** The cross-section of the top, from the windscreen (0) to the fascia (5). */
 const TOP_HEIGHTS: Keys = [0.895, 0.925, 0.92, 0.9, 0.865, 0.78].map((y, index) => [index, y]);
@@ -25,9 +28,13 @@ export function addDashboard(builder: ModelBuilder): void {
     (x, v) => new Vector3(x, 0.778 - v * v * 0.26, 0.49 - Math.sin(v * Math.PI) * 0.055),
     (_, v) => mixColors(COLORS.fascia, COLORS.lowerFascia, v * 1.2),
   );
-  builder.addBox([0, 0.78, 0.482], [1.6, 0.006, 0.012], '#2E8BFF', EMISSIVE);
+  builder.addBox([0, 0.779, 0.486], [1.6, 0.004, 0.008], '#2E8BFF', EMISSIVE);
   for (const x of [0.65, 0.015, -0.14, -0.655])
     addVent(faceDriver(builder, [x, 0.82, 0.478], 0.12));
+  const { forwardM, heightM, tiltRad } = INSTRUMENTS_MOUNT;
+  addInstruments(
+    faceDriver(builder, [EYE_POINT.lateralM, heightM, forwardM - BODY_CENTER_FORWARD_M], tiltRad),
+  );
   addCenterDisplay(faceDriver(builder, [-0.06, 0.94, 0.47], 0.16, -0.12));
   addClimateControls(faceDriver(builder, [-0.06, 0.715, 0.42], 0.35));
 }
@@ -57,7 +64,7 @@ function addVent(builder: ModelBuilder): void {
 
 /** The display shows a map without lettering, because the cockpit is reflected for a driver on the right. */
 function addCenterDisplay(builder: ModelBuilder): void {
-  builder.addRoundedBox([0, 0, 0], [0.264, 0.144, 0.02], '#0D1017', {
+  builder.addSuperellipsoid([0, 0, 0], [0.264, 0.144, 0.02], '#0D1017', {
     roundness: 0.18,
     segmentCount: 16,
     finish: FINISH.satin,
@@ -72,6 +79,12 @@ function addCenterDisplay(builder: ModelBuilder): void {
     builder.addPanel([x, 0, 0.013], [0.008, 0.12], '#3B5578', EMISSIVE);
   for (const y of [-0.04, 0.025])
     builder.addPanel([0, y, 0.013], [0.24, 0.008], '#3B5578', EMISSIVE);
+  builder.addPanel([-0.04, -0.008, 0.013], [0.06, 0.046], '#2A6B62', {
+    radius: 0.005,
+    ...EMISSIVE,
+  });
+  builder.addPanel([0, 0.008, 0.0135], [0.008, 0.042], COLORS.accent, EMISSIVE);
+  builder.addPanel([0.06, 0.025, 0.0135], [0.12, 0.008], COLORS.accent, EMISSIVE);
   builder.addDisc([0, -0.012, 0.014], 0.013, PALETTE.white, EMISSIVE);
   builder.addDisc([0, -0.012, 0.015], 0.009, COLORS.accent, EMISSIVE);
 }

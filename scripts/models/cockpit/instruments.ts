@@ -1,7 +1,13 @@
 import { RingGeometry, Vector3 } from 'three';
 
 import { lerp } from '../../../src/core/geometry/scalar';
-import { DIAL_OFFSET_M, DIAL_START_ANGLE_RAD } from '../../../src/scene/car/carLayout';
+import { BODY_LENGTH_M, BODY_WIDTH_M } from '../../../src/core/vehicle/dimensions';
+import {
+  CAR_ICON_SCALE,
+  DIAL_OFFSET_M,
+  DIAL_START_ANGLE_RAD,
+} from '../../../src/scene/car/carLayout';
+import { PALETTE } from '../../../src/scene/palette';
 import {
   createRange,
   FULL_TURN_RAD,
@@ -32,15 +38,16 @@ export function addInstruments(builder: ModelBuilder): void {
   builder.addPolygon(outline, COLORS.recess, EMISSIVE);
   for (const x of [-DIAL_OFFSET_M, DIAL_OFFSET_M])
     addDial(builder.withTransform({ position: [x, 0, 0.002] }));
-  builder.addPanel([0, 0.002, 0.002], [0.046, 0.07], COLORS.display, {
-    radius: 0.006,
-    ...EMISSIVE,
-  });
-  builder.addPanel([0, 0.002, 0.003], [0.018, 0.04], COLORS.accent, { radius: 0.007, ...EMISSIVE });
-  builder.addPanel([0, -0.001, 0.004], [0.013, 0.018], COLORS.display, {
-    radius: 0.003,
-    ...EMISSIVE,
-  });
+  builder.addPanel([0, 0, 0.002], [0.084, 0.108], COLORS.display, { radius: 0.008, ...EMISSIVE });
+  addCarIcon(builder.withTransform({ scale: [CAR_ICON_SCALE, CAR_ICON_SCALE, 1] }));
+}
+
+/** Adds the parking sensor's arcs, which point up from the origin. */
+export function addWarningArcs(builder: ModelBuilder): void {
+  for (const radius of [0.003, 0.011, 0.019]) {
+    const geometry = new RingGeometry(radius, radius + 0.0055, 8, 1, Math.PI / 2 - 0.95, 1.9);
+    builder.addGeometry(geometry, PALETTE.warning, { position: [0, 0, 0.005], ...EMISSIVE });
+  }
 }
 
 /** Adds a needle that points up from its pivot at the origin. */
@@ -49,10 +56,19 @@ export function addNeedle(builder: ModelBuilder): void {
   builder.addDisc([0, 0, 0.007], 0.009, '#4A566B', EMISSIVE);
 }
 
+function addCarIcon(builder: ModelBuilder): void {
+  builder.addPanel([0, 0, 0.003], [BODY_WIDTH_M, BODY_LENGTH_M], COLORS.accent, {
+    radius: 0.55,
+    ...EMISSIVE,
+  });
+  for (const y of [0.6, -1.35])
+    builder.addPanel([0, y, 0.004], [1.3, 0.6], COLORS.display, { radius: 0.2, ...EMISSIVE });
+}
+
 function getHoodPoint(u: number, angle: number): Vector3 {
   const scale = interpolateKeys(HOOD_SCALES, u);
   return new Vector3(
-    raiseKeepingSign(Math.cos(angle), 0.6) * 0.175 * scale,
+    raiseKeepingSign(Math.cos(angle), 0.5) * 0.182 * scale,
     raiseKeepingSign(Math.sin(angle), 0.7) * 0.073 * scale,
     interpolateKeys(HOOD_DEPTHS, u),
   );
@@ -73,9 +89,9 @@ function addDial(builder: ModelBuilder): void {
   createRange(0, 1, 16).forEach((ratio, index) => {
     const length = index % 2 ? 0.004 : 0.01;
     const angle = lerp(DIAL_START_ANGLE_RAD, -DIAL_START_ANGLE_RAD, ratio);
-    const color = ratio > 0.84 ? '#FF6A5C' : '#E8F0FA';
+
     builder
       .withTransform({ rotation: [0, 0, angle] })
-      .addPanel([0, 0.05 - length / 2, 0.002], [0.0022, length], color, EMISSIVE);
+      .addPanel([0, 0.05 - length / 2, 0.002], [0.0022, length], '#E8F0FA', EMISSIVE);
   });
 }

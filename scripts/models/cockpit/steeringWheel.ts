@@ -9,7 +9,7 @@ const CENTER_MARK_RAD = 0.09;
 
 /** Adds the steering wheel, centered on the origin and facing +z. */
 export function addSteeringWheel(builder: ModelBuilder): void {
-  builder.addRoundedBox([0, 0, -0.11], [0.09, 0.09, 0.22], PALETTE.dark, { roundness: 0.8 });
+  builder.addSuperellipsoid([0, 0, -0.11], [0.09, 0.09, 0.22], PALETTE.dark, { roundness: 0.8 });
   builder.addGeometry(new TorusGeometry(RIM_RADIUS_M, 0.0175, 8, 44), COLORS.leather, {
     finish: FINISH.satin,
   });
@@ -19,7 +19,7 @@ export function addSteeringWheel(builder: ModelBuilder): void {
     { rotation: [0, 0, (Math.PI - CENTER_MARK_RAD) / 2], finish: FINISH.retroreflective },
   );
   builder.addMirrored(addSpokes);
-  builder.addRoundedBox([0, -0.012, 0], [0.132, 0.112, 0.06], '#333A48', {
+  builder.addSuperellipsoid([0, -0.012, 0], [0.132, 0.112, 0.06], '#333A48', {
     roundness: 0.7,
     segmentCount: 20,
     finish: FINISH.plastic,
@@ -29,15 +29,15 @@ export function addSteeringWheel(builder: ModelBuilder): void {
 }
 
 function addSpokes(builder: ModelBuilder): void {
-  builder.addRoundedBox([0.105, -0.003, -0.004], [0.124, 0.05, 0.024], COLORS.leather);
+  builder.addSuperellipsoid([0.105, -0.003, -0.004], [0.124, 0.05, 0.024], COLORS.leather);
   builder.addBox([0.108, -0.029, 0.002], [0.095, 0.005, 0.012], COLORS.chrome, {
     rotation: [0, 0, 0.1],
     finish: FINISH.paint,
   });
-  builder.addBox([0.02, -0.11, 0], [0.011, 0.105, 0.012], COLORS.chrome, {
-    rotation: [0, 0, -0.12],
-    finish: FINISH.paint,
-  });
+  // The lower spokes stand apart, so that they do not cover the instruments at full lock.
+  builder
+    .withTransform({ rotation: [0, 0, 0.62] })
+    .addBox([0, -0.108, 0], [0.011, 0.105, 0.012], COLORS.chrome, { finish: FINISH.paint });
   for (const x of [0.09, 0.118])
     builder.addPanel([x, 0, 0.01], [0.021, 0.022], '#566074', { radius: 0.005 });
 }

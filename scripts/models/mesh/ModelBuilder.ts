@@ -10,6 +10,7 @@ import {
   type BufferGeometry,
   type ColorRepresentation,
 } from 'three';
+import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.js';
 
 import {
   computeNormal,
@@ -151,8 +152,22 @@ export class ModelBuilder {
     this.addGeometry(new BoxGeometry(...size), paint, { position, ...options });
   }
 
-  /** Adds a superellipsoid: `roundness` 1 is an ellipsoid, and values near 0 approach a box. */
   addRoundedBox(
+    position: Triple,
+    size: Triple,
+    paint: Paint,
+    {
+      radius,
+      cornerSegmentCount = 1,
+      ...options
+    }: ShapeOptions & { radius: number; cornerSegmentCount?: number },
+  ): void {
+    const geometry = new RoundedBoxGeometry(...size, cornerSegmentCount, radius);
+    this.addGeometry(geometry, paint, { position, ...options });
+  }
+
+  /** Adds a superellipsoid: `roundness` 1 is an ellipsoid, and values near 0 approach a box. */
+  addSuperellipsoid(
     position: Triple,
     [width, height, depth]: Triple,
     paint: Paint,

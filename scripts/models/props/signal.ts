@@ -24,7 +24,7 @@ export const SIGNAL: PropDefinition = {
 /** Adds the lit lens of `phase`, in the coordinates of `SIGNAL`. */
 export function addLitLens(builder: ModelBuilder, phase: LightPhase): void {
   const { y, color } = LENSES[phase];
-  builder.addRoundedBox(
+  builder.addSuperellipsoid(
     [0, y, 0.09],
     [0.44, 0.44, 0.17],
     ({ z }) => mixColors(color, PALETTE.white, (z - 0.85) * 2.5),

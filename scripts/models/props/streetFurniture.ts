@@ -25,6 +25,7 @@ export const CONE: PropDefinition = {
   variants: [addCone],
   addShadow: (builder) => addPoleShadow(builder, 0.22, 0.7, 0),
 };
+export const SIMPLE_CONE: PropDefinition = { variants: [(builder) => addConeBands(builder, 4)] };
 export const POLE: PropDefinition = {
   variants: [addPole],
   addShadow: (builder) => addPoleShadow(builder, 0.05, POLE_HEIGHT_M),
@@ -42,14 +43,18 @@ export const FENCE: PropDefinition = {
 };
 
 function addCone(builder: ModelBuilder): void {
+  builder.addBox([0, 0.025, 0], [0.36, 0.05, 0.36], scaleColor(CONE_COLOR, 0.8));
+  addConeBands(builder, 8);
+}
+
+function addConeBands(builder: ModelBuilder, segmentCount: number): void {
   const getRadius = (y: number): number => 0.16 - y * 0.2;
-  builder.addBox([0, 0.025, 0], [0.38, 0.05, 0.38], scaleColor(CONE_COLOR, 0.8));
   for (const { bottomY, topY, color } of CONE_BANDS) {
     builder.addCylinder(
       [0, bottomY, 0],
       [getRadius(bottomY), getRadius(topY), topY - bottomY],
       color,
-      { segmentCount: 7 },
+      { segmentCount },
     );
   }
 }
@@ -76,7 +81,7 @@ function addLampPost(builder: ModelBuilder): void {
   builder.addCylinder([0, 0, 0], [0.11, 0.055, 0.9], PALETTE.metal);
   builder.addCylinder([0, 0.9, 0], [0.055, 0.048, 3.12], PALETTE.metal);
   builder.addGeometry(new TubeGeometry(arm, 4, 0.048, 4), PALETTE.metal);
-  builder.addRoundedBox(
+  builder.addSuperellipsoid(
     [0, 4.7, 1.1],
     [0.34, 0.18, 0.76],
     ({ y }) => (y < -0.1 ? '#FFF6D8' : PALETTE.metal),

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import type { TrafficSide } from '../../core/course/course';
 import { advancePose } from '../../core/geometry/pose';
-import type { CameraMode } from '../sceneProps';
+import type { CameraMode } from '../../core/settings/cameraMode';
 import type { RoadMap } from '../world/roadMap';
 import type { CameraInput, FollowVehicle } from './cameraInput';
 import { createCockpitCamera } from './cockpitCamera';
@@ -10,6 +10,11 @@ import { createChaseCamera, createTopDownCamera } from './outsideCameras';
 import { interpolateViewpoint, type Viewpoint } from './viewpoint';
 
 const TRANSITION_DURATION_SEC = 0.35;
+
+interface Transition {
+  readonly start: Viewpoint;
+  readonly elapsedSec: number;
+}
 
 export interface CameraRig {
   /** Advances the camera of `mode`. A change of `mode` starts a transition if `isAnimated`. */
@@ -23,16 +28,20 @@ export function createCameraRig(trafficSide: TrafficSide, roadMap: RoadMap): Cam
     topDown: createTopDownCamera(),
   };
   let previous: { mode: CameraMode; viewpoint: Viewpoint } | null = null;
-  let transition: { start: Viewpoint; elapsedSec: number; travelM: number } | null = null;
+  let transition: Transition | null = null;
 
-  function advanceTransition(end: Viewpoint, input: CameraInput): Viewpoint {
-    if (transition === null || transition.elapsedSec >= TRANSITION_DURATION_SEC) return end;
-    transition.elapsedSec += input.smoothingSec;
-    transition.travelM += input.travelM;
-    const { start, elapsedSec, travelM } = transition;
-    const movedStart = { ...start, pose: advancePose(start.pose, travelM, 0) };
+  function advanceTransition(end: Viewpoint, { smoothingSec, smoothingM }: CameraInput): Viewpoint {
+    if (transition === null) return end;
+    const elapsedSec = transition.elapsedSec + smoothingSec;
+    if (elapsedSec >= TRANSITION_DURATION_SEC) {
+      transition = null;
+      return end;
+    }
+    // The start moves with the car, which would otherwise drive out of the view.
+    const start = { ...transition.start, pose: advancePose(transition.start.pose, smoothingM, 0) };
+    transition = { start, elapsedSec };
     return interpolateViewpoint(
-      movedStart,
+      start,
       end,
       MathUtils.smoothstep(elapsedSec, 0, TRANSITION_DURATION_SEC),
     );
@@ -42,11 +51,12 @@ export function createCameraRig(trafficSide: TrafficSide, roadMap: RoadMap): Cam
     followVehicle(input, mode, isAnimated) {
       const isNewMode = mode !== previous?.mode;
       if (isNewMode) {
-        transition =
-          previous && isAnimated ? { start: previous.viewpoint, elapsedSec: 0, travelM: 0 } : null;
+        transition = previous && isAnimated ? { start: previous.viewpoint, elapsedSec: 0 } : null;
       }
       // An inactive camera has not followed the vehicle, so it starts without smoothing.
-      const target = cameras[mode](isNewMode ? { ...input, smoothingSec: Infinity } : input);
+      const target = cameras[mode](
+        isNewMode ? { ...input, smoothingSec: Infinity, smoothingM: Infinity } : input,
+      );
       previous = { mode, viewpoint: advanceTransition(target, input) };
       return previous.viewpoint;
     },

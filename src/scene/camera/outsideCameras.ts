@@ -17,16 +17,17 @@ interface Orbit {
   readonly spanM: number;
 }
 
-const CHASE_DISTANCE_M = 12.5;
+const CHASE_DISTANCE_M = 13;
 const CHASE_PITCH_RAD = {
-  portrait: 29 * RAD_PER_DEG,
-  landscape: 22 * RAD_PER_DEG,
+  portrait: 28 * RAD_PER_DEG,
+  landscape: 21 * RAD_PER_DEG,
   reverse: 48 * RAD_PER_DEG,
 };
-const HEADING_DECAY_SEC = 0.45;
+/** The chase camera lags in a turn, which shows the inner side of the car and its rear wheel. */
+const CHASE_HEADING_DECAY_M = 1.5;
 const GEAR_DECAY_SEC = 0.4;
 const PITCH_DECAY_SEC = 0.25;
-const TOP_DOWN_HEADING_DECAY_M = 4;
+const TOP_DOWN_HEADING_DECAY_M = 2.5;
 
 /**
  * Follows from behind. In R it rises and frames the ground behind the car. It does not turn
@@ -48,15 +49,20 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
     return Math.acos((groundDistanceM - excessM) / CHASE_DISTANCE_M);
   }
 
-  return ({ vehicle, smoothingSec, viewSize, freeArea }) => {
-    heading = smoothAngle(heading, vehicle.pose.heading, smoothingSec, HEADING_DECAY_SEC);
+  return ({ vehicle, smoothingSec, smoothingM, viewSize, freeArea }) => {
+    heading = smoothAngle(
+      heading,
+      vehicle.pose.heading,
+      Math.abs(smoothingM),
+      CHASE_HEADING_DECAY_M,
+    );
     reverseRatio = smoothValue(
       reverseRatio,
       vehicle.gear === 'R' ? 1 : 0,
       smoothingSec,
       GEAR_DECAY_SEC,
     );
-    const target = { ...advancePose(vehicle.pose, lerp(3.3, 0.2, reverseRatio), 0), heading };
+    const target = { ...advancePose(vehicle.pose, lerp(4.2, 0.3, reverseRatio), 0), heading };
     const forwardPitchRad =
       CHASE_PITCH_RAD[viewSize.width > viewSize.height ? 'landscape' : 'portrait'];
     const minPitchRad = lerp(forwardPitchRad, CHASE_PITCH_RAD.reverse, reverseRatio);
@@ -66,11 +72,7 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
       smoothingSec,
       PITCH_DECAY_SEC,
     );
-    // The car looks longer from a steeper angle, so the span grows with the pitch.
-    return toViewpoint(
-      { target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM: 6.6 + 3.6 * pitchRad },
-      freeArea,
-    );
+    return toViewpoint({ target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM: 9 }, freeArea);
   };
 }
 
@@ -82,9 +84,13 @@ export function createTopDownCamera(): FollowVehicle {
   let heading = 0;
   let leadM = 0;
 
-  return ({ vehicle, smoothingSec, travelM, freeArea }) => {
-    const forwardTravelM = smoothingSec === Infinity ? Infinity : Math.max(travelM, 0);
-    heading = smoothAngle(heading, vehicle.pose.heading, forwardTravelM, TOP_DOWN_HEADING_DECAY_M);
+  return ({ vehicle, smoothingSec, smoothingM, freeArea }) => {
+    heading = smoothAngle(
+      heading,
+      vehicle.pose.heading,
+      Math.max(smoothingM, 0),
+      TOP_DOWN_HEADING_DECAY_M,
+    );
     leadM = smoothValue(leadM, vehicle.gear === 'R' ? -1.5 : 1.8, smoothingSec, GEAR_DECAY_SEC);
     const target = { ...advancePose(vehicle.pose, BODY_CENTER_FORWARD_M + leadM, 0), heading };
     return toViewpoint(

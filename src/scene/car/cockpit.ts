@@ -3,21 +3,26 @@ import { Group, type Mesh } from 'three';
 import cockpitModels from '../../../assets/models/cockpit.json';
 import type { TrafficSide } from '../../core/course/course';
 import { lerp } from '../../core/geometry/scalar';
+import type { Proximity } from '../../core/simulation/obstacleIndex';
 import { RAD_PER_DEG } from '../../core/units';
-import { getSpeedKmh, type VehicleState } from '../../core/vehicle/vehicleState';
+import { BODY_CENTER_FORWARD_M } from '../../core/vehicle/dimensions';
+import { getSpeedKmh } from '../../core/vehicle/vehicleState';
 import { loadModel } from '../models/mergeModels';
 import type { Materials } from '../rendering/materials';
 import { createMesh, LAYERS } from '../rendering/meshes';
-import { DIAL_OFFSET_M, DIAL_START_ANGLE_RAD, EYE_POINT, getDriverSideSign } from './carLayout';
+import type { SceneFrame } from '../sceneProps';
+import {
+  CAR_ICON_SCALE,
+  DIAL_OFFSET_M,
+  DIAL_START_ANGLE_RAD,
+  EYE_POINT,
+  getDriverSideSign,
+  INSTRUMENTS_MOUNT,
+  STEERING_WHEEL_MOUNT,
+  type Mount,
+} from './carLayout';
+import { locateWarning } from './locateWarning';
 
-interface Mount {
-  readonly forwardM: number;
-  readonly heightM: number;
-  readonly tiltRad: number;
-}
-
-const STEERING_WHEEL_MOUNT: Mount = { forwardM: 1.67, heightM: 0.865, tiltRad: 0.38 };
-const INSTRUMENTS_MOUNT: Mount = { forwardM: 1.825, heightM: 0.905, tiltRad: 0.25 };
 const SPEEDOMETER_RANGE_KMH = 60;
 /** Facing forward, the mirror images replace the door mirrors. Past this yaw both are shown. */
 const DOOR_MIRROR_LOOK_YAW_RAD = 0.2;
@@ -25,44 +30,57 @@ const DOOR_MIRROR_LOOK_YAW_RAD = 0.2;
 /** The interior of the player's car, in the car's own coordinates. */
 export interface Cockpit {
   readonly root: Group;
-  showVehicle(vehicle: VehicleState, lookYawRad: number): void;
+  showFrame(frame: SceneFrame): void;
 }
 
 export function createCockpit(trafficSide: TrafficSide, materials: Materials): Cockpit {
   const driverSideSign = getDriverSideSign(trafficSide);
-  const root = new Group();
+  const steeringColumn = createMount(STEERING_WHEEL_MOUNT, driverSideSign);
+  const instruments = createMount(INSTRUMENTS_MOUNT, driverSideSign);
+  const root = new Group().add(steeringColumn, instruments);
 
-  function addPart(name: keyof typeof cockpitModels): Mesh {
-    const mesh = createMesh(loadModel(cockpitModels[name]), materials, 'solid', LAYERS.mainView);
+  function addPart(name: keyof typeof cockpitModels, parent: Group): Mesh {
+    const mesh = createMesh(loadModel(cockpitModels[name]), materials, 'solid', LAYERS.cockpitView);
     mesh.name = name;
-    root.add(mesh);
+    parent.add(mesh);
     return mesh;
   }
 
-  /** Adds a part that faces the driver, who sees its `rotation.x` as counterclockwise. */
-  function addControl(name: keyof typeof cockpitModels, mount: Mount, rightM = 0): Mesh {
-    const mesh = addPart(name);
-    mesh.position.set(mount.forwardM, mount.heightM, rightM - driverSideSign * EYE_POINT.lateralM);
-    mesh.rotation.set(0, Math.PI, mount.tiltRad, 'YZX');
-    return mesh;
-  }
+  addPart('cabin', root).scale.z = driverSideSign;
+  const doorMirrors = addPart('doorMirrors', root);
+  const steeringWheel = addPart('steeringWheel', steeringColumn);
+  const warningArcs = addPart('warningArcs', instruments);
+  const tachometerNeedle = addPart('needle', instruments).translateZ(DIAL_OFFSET_M);
+  const speedometerNeedle = addPart('needle', instruments).translateZ(-DIAL_OFFSET_M);
 
-  addPart('cabin').scale.z = driverSideSign;
-  addControl('instruments', INSTRUMENTS_MOUNT);
-  const tachometerNeedle = addControl('needle', INSTRUMENTS_MOUNT, -DIAL_OFFSET_M);
-  const speedometerNeedle = addControl('needle', INSTRUMENTS_MOUNT, DIAL_OFFSET_M);
-  const steeringWheel = addControl('steeringWheel', STEERING_WHEEL_MOUNT);
-  const doorMirrors = addPart('doorMirrors');
+  function showProximity(proximity: Proximity | null): void {
+    warningArcs.visible = proximity !== null;
+    if (proximity === null) return;
+    const { forwardM, leftM, bearingRad } = locateWarning(proximity);
+    warningArcs.position
+      .set(0, forwardM - BODY_CENTER_FORWARD_M, leftM)
+      .multiplyScalar(CAR_ICON_SCALE);
+    warningArcs.rotation.x = bearingRad;
+  }
 
   return {
     root,
-    showVehicle(vehicle, lookYawRad) {
+    showFrame({ vehicle, lookYawRad, proximity }) {
       steeringWheel.rotation.x = vehicle.steeringWheelAngleDeg * RAD_PER_DEG;
       tachometerNeedle.rotation.x = toNeedleAngleRad(lerp(0.12, 0.6, vehicle.throttle));
       speedometerNeedle.rotation.x = toNeedleAngleRad(getSpeedKmh(vehicle) / SPEEDOMETER_RANGE_KMH);
       doorMirrors.visible = Math.abs(lookYawRad) > DOOR_MIRROR_LOOK_YAW_RAD;
+      showProximity(proximity);
     },
   };
+}
+
+/** Returns a group whose +x points at the driver and whose +z points left. */
+function createMount({ forwardM, heightM, tiltRad }: Mount, driverSideSign: number): Group {
+  const group = new Group();
+  group.position.set(forwardM, heightM, -driverSideSign * EYE_POINT.lateralM);
+  group.rotation.set(0, Math.PI, tiltRad);
+  return group;
 }
 
 function toNeedleAngleRad(rangeRatio: number): number {

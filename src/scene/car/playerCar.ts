@@ -6,7 +6,7 @@ import { toFrontWheelAngleRad } from '../../core/vehicle/steering';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import { loadModel } from '../models/mergeModels';
 import type { Materials } from '../rendering/materials';
-import { createMesh, LAYERS } from '../rendering/meshes';
+import { createMesh, LAYERS, type Layer } from '../rendering/meshes';
 import { WHEEL_RADIUS_M } from './carLayout';
 
 /** The exterior of the player's car, in the car's own coordinates. */
@@ -16,36 +16,34 @@ export interface PlayerCar {
 }
 
 export function createPlayerCar(materials: Materials): PlayerCar {
-  function createPart(name: keyof typeof carModels, layer: number): Mesh {
-    const mesh = createMesh(
-      loadModel(carModels[name]),
-      materials,
-      name === 'shadow' ? 'shadow' : 'solid',
-      layer,
-    );
+  function createPart(name: keyof typeof carModels, layer: Layer = LAYERS.outsideView): Mesh {
+    const mesh = createMesh(loadModel(carModels[name]), materials, 'solid', layer);
     mesh.name = name;
     return mesh;
   }
 
-  function createAxle(forwardM: number, layer: number): Mesh[] {
+  function createAxle(forwardM: number): Mesh[] {
     return [1, -1].map((leftSign) => {
-      const wheel = createPart('wheel', layer);
+      const wheel = createPart('wheel');
       wheel.position.set(forwardM, WHEEL_RADIUS_M, (-leftSign * TRACK_WIDTH_M) / 2);
       wheel.scale.z = leftSign;
       return wheel;
     });
   }
 
-  const frontWheels = createAxle(WHEELBASE_M, LAYERS.outsideView);
-  const rearWheels = createAxle(0, LAYERS.carExterior);
-  const brakeLamps = createPart('brakeLamps', LAYERS.outsideView);
-  const reverseLamps = createPart('reverseLamps', LAYERS.outsideView);
+  const frontWheels = createAxle(WHEELBASE_M);
+  const rearWheels = createAxle(0);
+  const brakeLamps = createPart('brakeLamps');
+  const reverseLamps = createPart('reverseLamps');
+  const shadow = createMesh(loadModel(carModels.shadow), materials, 'shadow', LAYERS.outsideView);
+  shadow.layers.enable(LAYERS.doorMirrors);
   let rollRad = 0;
 
   return {
     root: new Group().add(
-      createPart('shadow', LAYERS.carExterior),
-      createPart('body', LAYERS.carExterior),
+      shadow,
+      createPart('body'),
+      createPart('sides', LAYERS.doorMirrors),
       brakeLamps,
       reverseLamps,
       ...frontWheels,

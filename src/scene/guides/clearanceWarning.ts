@@ -1,14 +1,8 @@
 import { Color, MathUtils, Vector4 } from 'three';
 
-import { measureHeading } from '../../core/geometry/polyline';
-import { toWorldPoint, type LocalPoint } from '../../core/geometry/pose';
-import { clamp } from '../../core/geometry/scalar';
+import { toWorldPoint } from '../../core/geometry/pose';
 import { PROXIMITY_RANGE_M } from '../../core/simulation/simulationState';
-import {
-  BODY_WIDTH_M,
-  FRONT_BUMPER_FORWARD_M,
-  REAR_OVERHANG_M,
-} from '../../core/vehicle/dimensions';
+import { locateWarning } from '../car/locateWarning';
 import { PALETTE } from '../palette';
 import { getDecalTint, type Materials } from '../rendering/materials';
 import { applyPose, createMesh, ORIGIN } from '../rendering/meshes';
@@ -34,21 +28,16 @@ export function createClearanceWarning(materials: Materials): Guide {
     showFrame({ vehicle: { pose }, proximity }) {
       root.visible = proximity !== null;
       if (proximity === null) return;
-      const bodyPoint = toWorldPoint(pose, findNearestBodyPoint(proximity.localPoint));
-      const heading = measureHeading(bodyPoint, toWorldPoint(pose, proximity.localPoint));
+      const warning = locateWarning(proximity);
       const rangeRatio = proximity.clearanceM / PROXIMITY_RANGE_M;
-      applyPose(root, { ...bodyPoint, heading });
+      applyPose(root, {
+        ...toWorldPoint(pose, warning),
+        heading: pose.heading + warning.bearingRad,
+      });
       getDecalTint(materials.clearanceWarning)
         .lerpVectors(NEAR_TINT, FAR_TINT, MathUtils.smoothstep(rangeRatio, 0.25, 0.6))
         .setW(1 - MathUtils.smoothstep(rangeRatio, 0.75, 1));
     },
-  };
-}
-
-function findNearestBodyPoint({ forwardM, leftM }: LocalPoint): LocalPoint {
-  return {
-    forwardM: clamp(forwardM, -REAR_OVERHANG_M, FRONT_BUMPER_FORWARD_M),
-    leftM: clamp(leftM, -BODY_WIDTH_M / 2, BODY_WIDTH_M / 2),
   };
 }
 

@@ -11,8 +11,8 @@ import { createRingGeometry, type Ring } from './rings';
 const RING_DURATION_SEC = 1.2;
 const MAX_MARK_COUNT = 20;
 const MARK: readonly Ring[] = [
-  { innerRadiusM: 0, outerRadiusM: 0.17, color: PALETTE.contact, alpha: 1 },
-  { innerRadiusM: 0.17, outerRadiusM: 0.23, color: PALETTE.white, alpha: 1 },
+  { innerRadiusM: 0, outerRadiusM: 0.13, color: PALETTE.contact, alpha: 1 },
+  { innerRadiusM: 0.13, outerRadiusM: 0.18, color: PALETTE.white, alpha: 1 },
 ];
 const RING: readonly Ring[] = [
   { innerRadiusM: 0, outerRadiusM: 0.42, color: PALETTE.contact, alpha: 0.45 },

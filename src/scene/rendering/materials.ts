@@ -33,8 +33,6 @@ export type MaterialName = (typeof MATERIAL_NAMES)[number];
 export type Materials = Readonly<Record<MaterialName, ShaderMaterial>>;
 
 const NOISE_TEXTURE_SIZE = 64;
-const ABOVE_CURB_M = 0.17;
-const ABOVE_CAR_M = 1.7;
 
 /** `transparent` would move a mesh behind every opaque one, whatever its `renderOrder`. */
 const ALPHA_BLENDING: ShaderMaterialParameters = {
@@ -52,13 +50,13 @@ export function createMaterials(): Materials {
     sky: new ShaderMaterial({ ...SKY_SHADER, depthWrite: false }),
     ground: new ShaderMaterial({ ...ground, depthWrite: false }),
     curb: new ShaderMaterial(ground),
-    shadow: createDecalMaterial(ABOVE_CURB_M),
-    guide: createDecalMaterial(ABOVE_CURB_M, { side: DoubleSide }),
+    shadow: createDecalMaterial({ coversCar: false }),
+    guide: createDecalMaterial({ coversCar: false, side: DoubleSide }),
     solid: new ShaderMaterial({ ...SOLID_SHADER, uniforms: { ghostRatio: { value: 0 } } }),
     ghostDepth: new ShaderMaterial({ ...ghost, colorWrite: false }),
     ghost: new ShaderMaterial({ ...ghost, ...ALPHA_BLENDING }),
-    clearanceWarning: createDecalMaterial(ABOVE_CAR_M),
-    contactRing: createDecalMaterial(ABOVE_CAR_M),
+    clearanceWarning: createDecalMaterial({ coversCar: true }),
+    contactRing: createDecalMaterial({ coversCar: true }),
   };
 }
 
@@ -72,13 +70,13 @@ export function getDecalTint(material: ShaderMaterial): Vector4 {
   return material.uniforms.tint.value;
 }
 
-function createDecalMaterial(
-  coverHeightM: number,
-  parameters?: ShaderMaterialParameters,
-): ShaderMaterial {
+function createDecalMaterial({
+  coversCar,
+  ...parameters
+}: ShaderMaterialParameters & { coversCar: boolean }): ShaderMaterial {
   const uniforms = {
     tint: { value: new Vector4(1, 1, 1, 1) },
-    coverHeight: { value: coverHeightM },
+    coversCar: { value: coversCar },
   };
   return new ShaderMaterial({ ...DECAL_SHADER, ...ALPHA_BLENDING, uniforms, ...parameters });
 }

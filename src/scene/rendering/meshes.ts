@@ -10,9 +10,11 @@ export const LAYERS = {
   mainView: 1,
   /** The chase and top-down views. */
   outsideView: 2,
-  /** The outside views and the door mirrors. */
-  carExterior: 3,
+  cockpitView: 3,
+  mirrors: 4,
+  doorMirrors: 5,
 } as const;
+export type Layer = (typeof LAYERS)[keyof typeof LAYERS];
 
 export const ORIGIN: Pose = { x: 0, z: 0, heading: 0 };
 
@@ -20,7 +22,7 @@ export function createMesh(
   geometry: BufferGeometry,
   materials: Materials,
   materialName: MaterialName,
-  layer: number = LAYERS.allViews,
+  layer: Layer = LAYERS.allViews,
 ): Mesh {
   const mesh = new Mesh(geometry, materials[materialName]);
   mesh.renderOrder = MATERIAL_NAMES.indexOf(materialName);

@@ -20,7 +20,7 @@ const LIGHTING = /* glsl */ `
 
   vec3 getIrradiance(vec3 unitNormal) {
     vec3 ambient = mix(${toVec3('#E6D9CB')}, ${toVec3('#DAE7FF')}, 0.5 + 0.5 * unitNormal.y);
-    return 0.76 * ambient + 0.62 * ${toVec3('#FFE3B5')} * max(dot(unitNormal, SUN_DIRECTION), 0.0);
+    return 0.79 * ambient + 0.68 * ${toVec3('#FFE3B5')} * max(dot(unitNormal, SUN_DIRECTION), 0.0);
   }
 `;
 
@@ -38,7 +38,7 @@ const PROJECTION = /* glsl */ `
 const FOG = /* glsl */ `
   in vec2 vFogOffset;
 
-  float getFogRatio() { return smoothstep(0.14, 0.95, length(vFogOffset)); }
+  float getFogRatio() { return smoothstep(0.16, 0.95, length(vFogOffset)); }
 
   vec3 toFoggedSrgb(vec3 radiance) {
     const vec3 GAMMA = vec3(1.0 / 2.2);
@@ -144,7 +144,7 @@ export const GROUND_SHADER: ShaderSource = {
     vec3 getGrassColor(float patchRatio) {
       float mowingStripe = clamp(8.0 * sin(vGroundPoint.x * 1.4), -1.0, 1.0);
       vec3 patchColor = mix(${toVec3(PALETTE.grassDark)}, ${toVec3(PALETTE.grassLight)}, patchRatio);
-      return mix(${toVec3(PALETTE.grass)}, patchColor, 0.75) * (1.0 + 0.035 * mowingStripe);
+      return mix(${toVec3(PALETTE.grass)}, patchColor, 0.9) * (1.0 + 0.035 * mowingStripe);
     }
 
     void main() {
@@ -152,7 +152,7 @@ export const GROUND_SHADER: ShaderSource = {
       float grain = texture(noiseTexture, vGroundPoint / 3.0).g;
       float tileShade = fract(7.31 * sin(dot(floor(vPattern.xy), vec2(12.99, 4.14))));
 
-      vec3 radiance = vRadiance * mix(vec3(0.93 + 0.14 * patchRatio), getGrassColor(patchRatio), vPattern.z);
+      vec3 radiance = vRadiance * mix(vec3(0.91 + 0.18 * patchRatio), getGrassColor(patchRatio), vPattern.z);
       radiance *= (0.95 + 0.1 * grain) * (1.0 - 0.11 * tileShade) * (1.0 - 0.42 * getJointCoverage());
       gl_FragColor = vec4(toFoggedSrgb(radiance), 1.0);
     }
@@ -165,7 +165,7 @@ export const DECAL_SHADER: ShaderSource = {
     ${LIGHTING}
     ${PROJECTION}
     uniform vec4 tint;
-    uniform float coverHeight;
+    uniform bool coversCar;
     in vec4 color;
     out vec4 vColor;
 
@@ -173,9 +173,9 @@ export const DECAL_SHADER: ShaderSource = {
       vec3 worldPoint = (modelMatrix * vec4(position, 1.0)).xyz;
       worldPoint -= SUN_DIRECTION * (worldPoint.y / SUN_DIRECTION.y);
       vColor = color * tint;
-      // Moving toward the camera keeps the image, and draws it over anything below coverHeight.
-      float cameraRatio = min(coverHeight / cameraPosition.y, 0.4);
-      gl_Position = projectPoint(mix(worldPoint, cameraPosition, cameraRatio));
+      // Moving toward the camera keeps the image, and draws it over a curb or over the car.
+      float coverHeight = coversCar && cameraPosition.y > 3.0 ? 1.7 : 0.17;
+      gl_Position = projectPoint(mix(worldPoint, cameraPosition, coverHeight / cameraPosition.y));
     }
   `,
   fragmentShader: /* glsl */ `

@@ -20,20 +20,21 @@ const MAX_LOW_PROP_HEIGHT_M = 1.3;
 const SLIM_PROP_NAMES: readonly PropName[] = ['lampPost'];
 const SLIM_PROP_RADIUS_M = 0.15;
 const MIN_ROAD_GAP_M = 0.3;
-const BORDER_RADIUS_M = 0.38;
+/** A prop does not fill its bounding circle, so the circles may overlap a little. */
+const FOOTPRINT_RATIO = 0.85;
 const ROUTE_VICINITY_M = 22;
 
 /** Collects scenery, and refuses a prop that would overlap the road or another prop. */
 export class SitePlan {
   readonly placements: Placement[] = [];
   readonly random = createRandom(7);
+  private readonly countsByName = new Map<PropName, number>();
   private readonly footprints = new CircleGrid(6);
   private readonly routeVicinity = new CircleGrid(ROUTE_VICINITY_M);
 
   constructor(readonly site: Site) {
     const { fixtures, course } = site;
-    for (const { name, pose } of fixtures)
-      this.footprints.addCircle(pose, PROPS[name].radiusM + 0.3);
+    for (const { name, pose } of fixtures) this.reserveGround(pose, PROPS[name].radiusM + 0.3);
     for (const segment of course.referencePath ? positionSegments(course.referencePath) : []) {
       for (const pose of sampleSegment(segment, ROUTE_VICINITY_M / 2))
         this.routeVicinity.addCircle(pose, ROUTE_VICINITY_M);
@@ -56,35 +57,44 @@ export class SitePlan {
     const isLow = PROPS[name].heightM * scale <= MAX_LOW_PROP_HEIGHT_M;
     const radiusM = isSlim ? SLIM_PROP_RADIUS_M : PROPS[name].radiusM * scale;
     if (!this.isFree(pose, radiusM, isSlim || isLow ? MIN_ROAD_GAP_M : CLEAR_ZONE_M)) return false;
-    this.footprints.addCircle(pose, radiusM);
+    this.reserveGround(pose, radiusM * FOOTPRINT_RATIO);
     this.addProp(name, pose, scale);
     return true;
   }
 
-  /** Adds a hedge or fence across `pose` if all of it is free and `roadGapM` from the road. */
-  tryAddBorder(name: 'hedge' | 'fence', pose: Pose, roadGapM: number): void {
-    const halfLengthM = PROPS[name].radiusM - 2 * BORDER_RADIUS_M;
-    const points = [-halfLengthM, 0, halfLengthM].map((leftM) =>
-      toWorldPoint(pose, { forwardM: 0, leftM }),
+  /** Like `tryAddProp`, for a prop that is much wider than it is deep. */
+  tryAddWideProp(
+    name: PropName,
+    pose: Pose,
+    { halfDepthM, roadGapM }: { halfDepthM: number; roadGapM: number },
+  ): boolean {
+    const halfWidthM = PROPS[name].radiusM - halfDepthM;
+    const points = [-0.8, -0.4, 0, 0.4, 0.8].map((ratio) =>
+      toWorldPoint(pose, { forwardM: 0, leftM: ratio * halfWidthM }),
     );
-    if (!points.every((point) => this.isFree(point, BORDER_RADIUS_M, roadGapM))) return;
-    for (const point of points) this.footprints.addCircle(point, BORDER_RADIUS_M);
+    if (!points.every((point) => this.isFree(point, halfDepthM, roadGapM))) return false;
+    for (const point of points) this.reserveGround(point, halfDepthM);
     this.addProp(name, pose);
+    return true;
+  }
+
+  /** Keeps later props out of a circle. */
+  reserveGround(center: Point, radiusM: number): void {
+    this.footprints.addCircle(center, radiusM);
   }
 
   /** Adds a prop without any check. */
   addProp(name: PropName, pose: Pose, scale = 1): void {
-    const variantIndex = Math.floor(
-      this.random.getNumber(0, PROPS[name].model.colorVariants.length),
-    );
+    // Taking the variants in turn gives neighbors different colors.
+    const variantIndex = this.countsByName.get(name) ?? this.countsByName.size;
+    this.countsByName.set(name, variantIndex + 1);
     this.placements.push({ name, pose, scale, variantIndex });
   }
 
   private isFree(point: Point, radiusM: number, roadGapM: number): boolean {
     const rangeM = radiusM + roadGapM;
-    // Footprints are generous circles, so they may overlap a little.
     return (
-      !this.footprints.overlapsCircle(point, radiusM * 0.6) &&
+      !this.footprints.overlapsCircle(point, radiusM * FOOTPRINT_RATIO) &&
       this.site.roadMap.measureDistanceM(point, rangeM) >= rangeM
     );
   }

@@ -1,6 +1,7 @@
 import type { Point } from '../../core/geometry/point';
 import type { Pose } from '../../core/geometry/pose';
 import type { PropName } from '../models/props';
+import { PAVEMENT_SETBACK_M } from '../world/edgeProfiles';
 import type { SitePlan } from './SitePlan';
 
 export const TREE_NAMES: readonly PropName[] = [
@@ -11,7 +12,10 @@ export const TREE_NAMES: readonly PropName[] = [
   'poplar',
   'conifer',
 ];
-const WOODLAND_TREE_NAMES: readonly PropName[] = ['distantTree', 'distantTree', 'conifer'];
+export const MEADOW_PLANT_NAMES: readonly PropName[] = ['grassTuft', 'grassTuft', 'flowers'];
+const WOODLAND_TREE_NAMES: readonly PropName[] = ['simpleTree', 'simpleTree', 'conifer'];
+
+const MIN_WOODLAND_GAP_M = 15;
 
 interface Row {
   readonly spacingM: number;
@@ -50,11 +54,20 @@ export function addPlantRow(
 /** Adds a row of large, simple trees along all the curbs. */
 export function addWoodlandRow(plan: SitePlan, { spacingM, setbackM, jitterM }: Row): void {
   for (const pose of plan.listRoadsidePoses(spacingM, setbackM)) {
-    addPlant(plan, WOODLAND_TREE_NAMES, pose, { jitterM, scale: 1.05 + setbackM / 45 });
+    // A row that is far behind one curb can be close to another.
+    if (plan.site.roadMap.measureDistanceM(pose, MIN_WOODLAND_GAP_M) < MIN_WOODLAND_GAP_M) continue;
+    addPlant(plan, WOODLAND_TREE_NAMES, pose, { jitterM, scale: 0.9 + setbackM / 45 });
   }
 }
 
 export function addHedgeRow(plan: SitePlan, setbackM: number): void {
-  for (const pose of plan.listRoadsidePoses(4.2, setbackM))
-    plan.tryAddBorder('hedge', pose, setbackM - 0.6);
+  for (const pose of plan.listRoadsidePoses(4.3, setbackM)) addBorder(plan, 'hedge', pose);
+}
+
+/** Adds a hedge or fence behind the pavement. Away from the route it is a simple hedge. */
+export function addBorder(plan: SitePlan, name: 'hedge' | 'fence', pose: Pose): void {
+  plan.tryAddWideProp(plan.isNearRoute(pose) ? name : 'simpleHedge', pose, {
+    halfDepthM: 0.38,
+    roadGapM: PAVEMENT_SETBACK_M,
+  });
 }

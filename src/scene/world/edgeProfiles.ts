@@ -22,6 +22,7 @@ export interface EdgeProfile {
   readonly roadside: EdgeStrip;
   /** The curb or wall, which hides what is behind it. */
   readonly raisedStrips: readonly EdgeStrip[];
+  readonly hasDrains?: boolean;
 }
 
 const CURB_HEIGHT_M = 0.13;
@@ -65,6 +66,7 @@ const CURB_POINTS = [
 
 const PAVED_PROFILE: EdgeProfile = {
   roadside: PAVEMENT,
+  hasDrains: true,
   raisedStrips: connectPoints(CURB_POINTS, CURB_STONES),
 };
 

@@ -15,8 +15,8 @@ const BRACKET_ARMS = [
 /** Paints `goal` on the asphalt: a fill that is brighter at its edge, and corner brackets. */
 export function addGoalBox(builder: PolygonBuilder, goal: Box): void {
   const fill = { ...goal, w: goal.w - 2 * GLOW_WIDTH_M, l: goal.l - 2 * GLOW_WIDTH_M };
-  const inner = listBoxCorners(fill).map((point) => ({ ...point, color: tintAsphalt(0.2) }));
-  const outer = listBoxCorners(goal).map((point) => ({ ...point, color: tintAsphalt(0.5) }));
+  const inner = listBoxCorners(fill).map((point) => ({ ...point, color: tintAsphalt(0.27) }));
+  const outer = listBoxCorners(goal).map((point) => ({ ...point, color: tintAsphalt(0.6) }));
   builder.addPolygon(inner);
   outer.forEach((corner, index) => {
     const nextIndex = (index + 1) % outer.length;

@@ -3,7 +3,7 @@ import { Box3, Vector3, type Frustum, type Mesh } from 'three';
 import { countIndices, mergeModels, type ModelInstance } from '../models/mergeModels';
 import { PROPS, type Placement } from '../models/props';
 import type { Materials } from '../rendering/materials';
-import { createMesh } from '../rendering/meshes';
+import { createMesh, type Layer } from '../rendering/meshes';
 
 const CELL_WIDTH_M = 12;
 
@@ -26,7 +26,7 @@ export function createPropBatch(
   placements: readonly Placement[],
   part: PropPart,
   materials: Materials,
-  layer?: number,
+  layer?: Layer,
 ): PropBatch {
   const instances: ModelInstance[] = [];
   const cells: Cell[] = [];

@@ -1,8 +1,17 @@
 import type { Road } from '../../core/course/course';
-import { listEdges, measureDistanceM, type Point } from '../../core/geometry/point';
+import {
+  listEdges,
+  measureDistanceM,
+  measureSegmentDistanceM,
+  type Point,
+} from '../../core/geometry/point';
 import { measureHeading } from '../../core/geometry/polyline';
 import { advancePose, toLocalPoint, toWorldPoint, type Pose } from '../../core/geometry/pose';
 import { wrapAngle } from '../../core/geometry/scalar';
+
+/** Less than the clearance at which a contact stops the car. */
+const MAX_DEVIATION_M = 0.016;
+const MAX_CHORD_M = 1.2;
 
 /** A straight piece of a curb line. The road is on its left. */
 export interface EdgePiece {
@@ -19,7 +28,23 @@ export type RoadEdge = readonly EdgePiece[];
 
 /** Returns the boundary, then the islands. */
 export function listRoadEdges({ boundary, islands }: Road): RoadEdge[] {
-  return [boundary, ...islands].map(createRoadEdge);
+  return [boundary, ...islands].map(simplifyArcs).map(createRoadEdge);
+}
+
+/** Drops each vertex of an arc that moves the outline by less than `MAX_DEVIATION_M`. */
+function simplifyArcs(polygon: readonly Point[]): Point[] {
+  let keptIndex = 0;
+  return polygon.filter((_, index) => {
+    const chord = { start: polygon[keptIndex], end: polygon[(index + 1) % polygon.length] };
+    const isRedundant =
+      index > 0 &&
+      measureDistanceM(chord.start, chord.end) < MAX_CHORD_M &&
+      polygon
+        .slice(keptIndex + 1, index + 1)
+        .every((point) => measureSegmentDistanceM(point, chord) < MAX_DEVIATION_M);
+    if (!isRedundant) keptIndex = index;
+    return !isRedundant;
+  });
 }
 
 function createRoadEdge(polygon: readonly Point[]): RoadEdge {

@@ -1,14 +1,12 @@
 import Flatbush from 'flatbush';
 
-import type { Point, Segment } from '../../core/geometry/point';
-import { clamp } from '../../core/geometry/scalar';
+import { measureSegmentDistanceM, type Point, type Segment } from '../../core/geometry/point';
 
 /** Nothing tall and wide stands this close to the road, and the chase camera stays within it. */
 export const CLEAR_ZONE_M = 3.5;
 
 export interface RoadMap {
-  readonly min: Point;
-  readonly max: Point;
+  containsPoint(point: Point): boolean;
   /** Returns the distance from `point` to the road: 0 on it, and at most `rangeM`. */
   measureDistanceM(point: Point, rangeM: number): number;
 }
@@ -26,7 +24,7 @@ export function createRoadMap(curbs: readonly Segment[]): RoadMap {
   tree.finish();
 
   /** Applies the even-odd rule to a ray toward +x. */
-  function isOnRoad({ x, z }: Point): boolean {
+  function containsPoint({ x, z }: Point): boolean {
     const crossings = tree.search(x, z, Infinity, z, (index) => {
       const { start, end } = curbs[index];
       if (start.z > z === end.z > z) return false;
@@ -36,10 +34,9 @@ export function createRoadMap(curbs: readonly Segment[]): RoadMap {
   }
 
   return {
-    min: { x: tree.minX, z: tree.minY },
-    max: { x: tree.maxX, z: tree.maxY },
+    containsPoint,
     measureDistanceM(point, rangeM) {
-      if (isOnRoad(point)) return 0;
+      if (containsPoint(point)) return 0;
       return tree
         .search(point.x - rangeM, point.z - rangeM, point.x + rangeM, point.z + rangeM)
         .reduce(
@@ -48,17 +45,4 @@ export function createRoadMap(curbs: readonly Segment[]): RoadMap {
         );
     },
   };
-}
-
-function measureSegmentDistanceM(point: Point, { start, end }: Segment): number {
-  const deltaX = end.x - start.x;
-  const deltaZ = end.z - start.z;
-  const offsetX = point.x - start.x;
-  const offsetZ = point.z - start.z;
-  const ratio = clamp(
-    (offsetX * deltaX + offsetZ * deltaZ) / (deltaX * deltaX + deltaZ * deltaZ),
-    0,
-    1,
-  );
-  return Math.hypot(offsetX - ratio * deltaX, offsetZ - ratio * deltaZ);
 }

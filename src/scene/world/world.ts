@@ -3,18 +3,19 @@ import { Frustum, Group, Matrix4, type Camera } from 'three';
 import skyModel from '../../../assets/models/sky.json';
 import type { Course } from '../../core/course/course';
 import { loadModel } from '../models/mergeModels';
+import { simplifyForMirrors, type Placement } from '../models/props';
 import type { Materials } from '../rendering/materials';
-import { createMesh, LAYERS } from '../rendering/meshes';
+import { createMesh, LAYERS, type Layer } from '../rendering/meshes';
 import { planScenery } from '../scenery/planScenery';
 import { listFixtures } from './fixtures';
 import { createCurbGeometry, createGroundGeometry } from './ground';
-import { createPropBatch, splitPlacements } from './propBatch';
+import { createPropBatch, splitPlacements, type PropBatch } from './propBatch';
 import { listRoadEdges } from './roadEdge';
 import type { RoadMap } from './roadMap';
 import { createSignalLenses } from './signalLenses';
 
 /** Each band of props along z costs one draw call in each view that reaches it. */
-const BAND_DEPTH_M = 48;
+const BAND_DEPTH_M = 60;
 
 /** Everything on a course that does not move. */
 export interface World {
@@ -30,12 +31,16 @@ export function createWorld(course: Course, roadMap: RoadMap, materials: Materia
   const scenery = planScenery({ course, edges, roadMap, fixtures });
   const signalLenses = createSignalLenses(course, roadMap, materials);
   const sceneryShadows = createPropBatch(scenery, 'shadow', materials, LAYERS.mainView);
+  const props = [...fixtures, ...scenery];
+  const createBands = (placements: readonly Placement[], layer: Layer): PropBatch[] =>
+    splitPlacements(placements, 'z', BAND_DEPTH_M).map((band) =>
+      createPropBatch(band, 'model', materials, layer),
+    );
   const batches = [
     sceneryShadows,
     createPropBatch(fixtures, 'shadow', materials),
-    ...splitPlacements([...fixtures, ...scenery], 'z', BAND_DEPTH_M).map((band) =>
-      createPropBatch(band, 'model', materials),
-    ),
+    ...createBands(props, LAYERS.mainView),
+    ...createBands(simplifyForMirrors(props), LAYERS.mirrors),
   ];
 
   const root = new Group().add(
