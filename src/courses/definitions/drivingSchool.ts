@@ -27,7 +27,7 @@ const STEPS: readonly Step[] = [
   [
     createSegment(11.32, 0, 8),
     createBend(5, 90, 6),
-    createSegment(15.52, 0, 10),
+    createSegment(15.56, 0, 10),
     createBend(7, 90, 7),
   ],
   [createSegment(14.26, 0, 8), ...POCKET_STEPS.flat()],

@@ -45,7 +45,7 @@ export const tightCorner: CourseDefinition<'tight-corner'> = {
       obstacles: createCrankPoles(lane),
       spawn: referencePath.start,
       checkpoints: createBendCheckpoints(referencePath, lane.widthM),
-      goal: createStopGoal(referencePath, 3.6, 0.37),
+      goal: createStopGoal(referencePath, 3.6, 0.41),
       referencePath,
     };
   },

@@ -23,8 +23,8 @@ export const uTurn2: CourseDefinition<'u-turn-2'> = {
   createLayout() {
     const referencePath = createReferencePath(createPose(0, 1.35), [
       [createSegment(2, 0, 3), createSegment(4.54, 540, 3)],
-      [createSegment(-1.68, -540, 2)],
-      [createSegment(5.445, 540, 3)],
+      [createSegment(-1.82, -540, 2)],
+      [createSegment(5.305, 540, 3)],
       [createSegment(4, 0, 4)],
     ]);
     return {
@@ -36,7 +36,7 @@ export const uTurn2: CourseDefinition<'u-turn-2'> = {
       ],
       roadSigns: [{ kind: 'uTurn', ...createPose(10, -0.7) }],
       spawn: referencePath.start,
-      goal: createStopGoal(referencePath, 3.8, 0.54),
+      goal: createStopGoal(referencePath, 3.8, 0.26),
       referencePath,
     };
   },

@@ -13,7 +13,7 @@ export const TIGHT_CRANK_WIDTH_M = 3.8;
 /** Starts 0.65 m right of the center line, 4.2 m before its first corner. */
 export const TIGHT_CRANK_STEPS: readonly Step[] = [
   [createSegment(5.833, 540, 3)],
-  [createSegment(4.85, 0, 3.5)],
+  [createSegment(4.81, 0, 3.5)],
   [createSegment(5.833, -540, 3)],
 ];
 

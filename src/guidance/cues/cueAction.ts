@@ -1,4 +1,5 @@
 import { COASTING_DECELERATION_MPS2 } from '../../core/vehicle/pedals';
+import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../core/vehicle/steering';
 import { getSpeedKmh, type VehicleState } from '../../core/vehicle/vehicleState';
 import type { CueAction } from './cue';
 import type { CueSegment } from './cueSegments';
@@ -12,7 +13,9 @@ const OVERSPEED_FACTOR = 1.5;
 const WALKING_SPEED_KMH = 4;
 /** `steer` lasts until the wheel is within the first angle of the mark, and returns at the second. */
 const AT_MARK_DEG = 30;
-const OFF_MARK_DEG = 60;
+const OFF_MARK_DEG = 90;
+/** No later mark can make up for lock that is missing from a full-lock turn. */
+const AT_FULL_LOCK_DEG = 10;
 /** A car that stands this far before its waiting position at a light has reached it. */
 const LIGHT_TOLERANCE_M = 3;
 
@@ -35,15 +38,18 @@ export function selectAction(situation: CueSituation): CueAction {
 }
 
 function selectStandingAction(situation: CueSituation): CueAction {
-  const { vehicle, segment, targetDistanceM, previousAction } = situation;
+  const { vehicle, segment, targetDistanceM } = situation;
   if (segment.target === 'goal' && targetDistanceM <= ARRIVAL_TOLERANCE_M) return 'offPath';
   if (vehicle.gear !== segment.gear) return 'changeGear';
   if (situation.lightDistanceM <= LIGHT_TOLERANCE_M) return 'waitAtLight';
-  const wasAtMark = previousAction === 'go' || previousAction === 'slow';
-  const steeringErrorDeg = Math.abs(vehicle.steeringWheelAngleDeg - situation.steeringMarkDeg);
-  return steeringErrorDeg > (wasAtMark ? OFF_MARK_DEG : AT_MARK_DEG)
-    ? 'steer'
-    : selectPace(situation);
+  return needsSteering(situation) ? 'steer' : selectPace(situation);
+}
+
+function needsSteering({ vehicle, steeringMarkDeg, previousAction }: CueSituation): boolean {
+  const errorDeg = Math.abs(vehicle.steeringWheelAngleDeg - steeringMarkDeg);
+  if (previousAction === 'go' || previousAction === 'slow') return errorDeg > OFF_MARK_DEG;
+  const isFullLock = Math.abs(steeringMarkDeg) === MAX_STEERING_WHEEL_ANGLE_DEG;
+  return errorDeg > (isFullLock ? AT_FULL_LOCK_DEG : AT_MARK_DEG);
 }
 
 function needsStop(situation: CueSituation): boolean {

@@ -12,7 +12,7 @@ import type { CueAction, CueTarget } from './cue';
 /** From this angle on, too little lock is left to correct a turn that started late. */
 const TIGHT_TURN_DEG = 450;
 const LARGE_STEERING_CHANGE_DEG = 300;
-const NARROW_CLEARANCE_M = 0.42;
+const NARROW_CLEARANCE_M = 0.47;
 const CLEARANCE_SAMPLE_SPACING_M = 0.25;
 /** A rolling car covers a segment of this length before a large turn of the wheel is complete. */
 const SHORT_SEGMENT_M = 2;

@@ -2,7 +2,7 @@
 
 export const REACTION_TIME_SEC = 0.55;
 const STEERING_RATE_DEG_PER_SEC = 400;
-const BRAKING_DECELERATION_MPS2 = 1.5;
+const BRAKING_DECELERATION_MPS2 = 1;
 
 export function computeSteeringTimeSec(changeDeg: number): number {
   return Math.abs(changeDeg) / STEERING_RATE_DEG_PER_SEC;
