@@ -84,7 +84,7 @@ export type Fault = (typeof FAULTS)[number];
  * The change that turns a recording into its counterfactual run. The car is displaced by
  * `forwardM` (along an arc of `curvaturePerM`) and `leftM` between `shiftStartSec` and
  * `shiftEndSec`, repeats the recorded steering until `handoverSec`, and then follows the reference
- * path from its segment `segmentIndex`.
+ * path.
  */
 const counterfactualSchema = type({
   forwardM: 'number',
@@ -93,7 +93,6 @@ const counterfactualSchema = type({
   shiftStartSec: 'number',
   shiftEndSec: 'number',
   handoverSec: 'number',
-  segmentIndex: 'number.integer >= 0',
 });
 export type Counterfactual = typeof counterfactualSchema.infer;
 

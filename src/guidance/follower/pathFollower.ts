@@ -18,7 +18,14 @@ const MOVE_OFF_STEERING_ERROR_DEG = 20;
  * each run needs its own.
  */
 export function createPathFollower(path: DrivePath, lights: readonly LightCycle[]): Driver {
-  const segments = positionSegments(path);
+  return createSegmentFollower(positionSegments(path), lights);
+}
+
+/** Like `createPathFollower`. Where two of `segments` do not join, the car steers across the gap. */
+export function createSegmentFollower(
+  segments: readonly PositionedSegment[],
+  lights: readonly LightCycle[],
+): Driver {
   let segmentIndex = 0;
 
   return (state) => {

@@ -1,0 +1,161 @@
+import type { Counterfactual, Fault } from '../../core/attempt/diagnosis';
+import { advancePose, toLocalPoint } from '../../core/geometry/pose';
+import { wrapAngle } from '../../core/geometry/scalar';
+import type { PositionedSegment } from '../../core/path/drivePath';
+import { RAD_PER_DEG } from '../../core/units';
+import type { DrivenManoeuvre } from './drivenManoeuvre';
+import type { DrivenTurn } from './drivenTurns';
+import type { TraceSample } from '../trace';
+
+/** The smallest deviations that a learner can act on. They make the kinds comparable. */
+const DISTANCE_UNIT_M = 0.2;
+const LOCK_UNIT_RATIO = 0.075;
+const HEADING_UNIT_RAD = 5 * RAD_PER_DEG;
+const CORRECTION_STEPS_PER_M = 20;
+
+export type Shift = Pick<Counterfactual, 'forwardM' | 'leftM' | 'curvaturePerM'>;
+
+/** One way in which a drive differs from the method. */
+export interface Deviation {
+  readonly fault: Fault;
+  /** In units of its kind. */
+  readonly size: number;
+  readonly cause: TraceSample;
+  /** Either the displacement at `cause` that undoes it, or the turn to drive from there instead. */
+  readonly remedy: { readonly shift: Shift } | { readonly turn: PositionedSegment };
+}
+
+/**
+ * Returns the deviations of at least one unit, largest first. Each turn after the first is measured
+ * from the one before it, so a single mistake produces a single deviation.
+ */
+export function measureDeviations(
+  segments: readonly PositionedSegment[],
+  { turns, isUTurn }: DrivenManoeuvre,
+): Deviation[] {
+  return [
+    measureTurnIn(segments, turns[0]),
+    measureStartOffset(segments[turns[0].segmentIndex], turns[0], isUTurn),
+    ...turns.flatMap((turn) => [
+      measureLock(segments[turn.segmentIndex], turn),
+      measureTurnEnd(segments, turn),
+    ]),
+    ...turns.slice(1).map((turn, index) => measureLink(segments, turns[index], turn)),
+  ]
+    .filter((deviation): deviation is Deviation => deviation !== null && deviation.size >= 1)
+    .sort((first, second) => second.size - first.size);
+}
+
+/** Returns the deviation of an input that came `lateM` too far along `segment`; negative if early. */
+export function createTimingDeviation(
+  [earlyFault, lateFault]: readonly [Fault, Fault],
+  lateM: number,
+  cause: TraceSample,
+  { lengthM, curvaturePerM }: Pick<PositionedSegment, 'lengthM' | 'curvaturePerM'>,
+): Deviation {
+  return {
+    fault: lateM < 0 ? earlyFault : lateFault,
+    size: Math.abs(lateM) / DISTANCE_UNIT_M,
+    cause,
+    remedy: {
+      shift: { forwardM: roundCorrection(-lateM * Math.sign(lengthM)), leftM: 0, curvaturePerM },
+    },
+  };
+}
+
+function measureTurnIn(segments: readonly PositionedSegment[], turn: DrivenTurn): Deviation {
+  const { lengthM } = segments[turn.segmentIndex];
+  const lateM = turn.turnInPoint.forwardM * Math.sign(lengthM);
+  return createTimingDeviation(['turnedEarly', 'turnedLate'], lateM, turn.start, {
+    lengthM,
+    curvaturePerM: 0,
+  });
+}
+
+function measureStartOffset(
+  segment: PositionedSegment,
+  turn: DrivenTurn,
+  isUTurn: boolean,
+): Deviation | null {
+  const { leftM } = turn.turnInPoint;
+  const isInside = leftM * segment.curvaturePerM > 0;
+  if (isUTurn && !isInside) return null;
+  const insideFault = isUTurn ? 'startedWide' : 'startedClose';
+  return {
+    fault: isInside ? insideFault : 'startedFar',
+    size: Math.abs(leftM) / DISTANCE_UNIT_M,
+    cause: turn.start,
+    remedy: { shift: { forwardM: 0, leftM: roundCorrection(-leftM), curvaturePerM: 0 } },
+  };
+}
+
+function measureLock(segment: PositionedSegment, turn: DrivenTurn): Deviation {
+  const lockRatio = turn.lockDeg / segment.steeringWheelAngleDeg;
+  const sameSideFault = lockRatio < 1 ? 'insufficientLock' : 'excessiveLock';
+  return {
+    fault: lockRatio < 0 ? 'oppositeLock' : sameSideFault,
+    size: Math.abs(lockRatio - 1) / LOCK_UNIT_RATIO,
+    cause: turn.start,
+    remedy: { turn: segment },
+  };
+}
+
+function measureTurnEnd(
+  segments: readonly PositionedSegment[],
+  turn: DrivenTurn,
+): Deviation | null {
+  const segment = segments[turn.segmentIndex];
+  const next = segments.at(turn.segmentIndex + 1);
+  const headingErrorRad = wrapAngle(turn.end.vehicle.pose.heading - segment.end.heading);
+  const lateM = (headingErrorRad / segment.curvaturePerM) * Math.sign(segment.lengthM);
+  const isInterrupted = turn.end.odometerM === 0 && lateM < 0;
+  if (isInterrupted || turn.lockDeg * segment.steeringWheelAngleDeg < 0) return null;
+
+  if (next === undefined ? lateM > 0 : next.gear !== segment.gear) {
+    return createTimingDeviation(['changedGearEarly', 'stoppedLate'], lateM, turn.end, segment);
+  }
+  if (next !== undefined && next.curvaturePerM !== 0) {
+    return createTimingDeviation(
+      ['counterSteeredEarly', 'counterSteeredLate'],
+      lateM,
+      turn.end,
+      segment,
+    );
+  }
+  // Steering back toward the path makes up for an earlier deviation, so it ranks below any other.
+  const exitPose = advancePose(
+    turn.end.vehicle.pose,
+    -headingErrorRad / segment.curvaturePerM,
+    segment.curvaturePerM,
+  );
+  const towardPathM =
+    -toLocalPoint(segment.end, exitPose).leftM * Math.sign(headingErrorRad * segment.lengthM);
+  const maxSize = towardPathM > 2 * DISTANCE_UNIT_M ? 1 : Infinity;
+  return {
+    fault: lateM < 0 ? 'unwoundEarly' : 'unwoundLate',
+    size: Math.min(Math.abs(headingErrorRad) / HEADING_UNIT_RAD, maxSize),
+    cause: turn.start,
+    remedy: { turn: segment },
+  };
+}
+
+/** Measures the straight between two turns of a manoeuvre, if it has one. */
+function measureLink(
+  segments: readonly PositionedSegment[],
+  previousTurn: DrivenTurn,
+  turn: DrivenTurn,
+): Deviation | null {
+  const link = segments[turn.segmentIndex - 1];
+  if (link.curvaturePerM !== 0) return null;
+  const lateM = turn.start.odometerM - previousTurn.end.odometerM - Math.abs(link.lengthM);
+  return createTimingDeviation(
+    ['counterSteeredEarly', 'counterSteeredLate'],
+    lateM,
+    turn.start,
+    link,
+  );
+}
+
+function roundCorrection(distanceM: number): number {
+  return Math.round(distanceM * CORRECTION_STEPS_PER_M) / CORRECTION_STEPS_PER_M;
+}

@@ -1,0 +1,74 @@
+import { measureDistanceM } from '../../core/geometry/point';
+import type { PositionedSegment } from '../../core/path/drivePath';
+import { RAD_PER_DEG } from '../../core/units';
+import { findDrivenTurn, type DrivenTurn } from './drivenTurns';
+import type { Trace } from '../trace';
+
+/** Turns with a shorter straight between them are one manoeuvre: it leaves no room to correct. */
+const MAX_LINK_LENGTH_M = 2.5;
+/** A manoeuvre that ended longer ago than this explains no failure. */
+const MAX_CAUSE_DISTANCE_M = 5;
+const MIN_U_TURN_RAD = 150 * RAD_PER_DEG;
+
+export interface DrivenManoeuvre {
+  /** The turns that the learner reached, in order; at least one. */
+  readonly turns: readonly DrivenTurn[];
+  readonly isUTurn: boolean;
+}
+
+/** Returns the manoeuvres that the learner drove at or just before the end of `trace`, latest first. */
+export function listRecentManoeuvres(
+  trace: Trace,
+  segments: readonly PositionedSegment[],
+): DrivenManoeuvre[] {
+  const { pose } = trace[trace.length - 1].vehicle;
+  const reachM = MAX_CAUSE_DISTANCE_M - trace[0].odometerM;
+  return groupTurnIndexes(segments)
+    .filter(([firstIndex]) => measureDistanceM(segments[firstIndex].start, pose) <= reachM)
+    .map((turnIndexes) => {
+      const turnRad =
+        segments[turnIndexes[turnIndexes.length - 1]].end.heading -
+        segments[turnIndexes[0]].start.heading;
+      return {
+        turns: matchTurns(trace, segments, turnIndexes),
+        isUTurn: Math.abs(turnRad) >= MIN_U_TURN_RAD,
+      };
+    })
+    .filter(({ turns }) => turns.some(({ end }) => end.odometerM >= -MAX_CAUSE_DISTANCE_M))
+    .reverse();
+}
+
+/** Returns the segment indexes of the turns of each manoeuvre. */
+export function groupTurnIndexes(segments: readonly PositionedSegment[]): number[][] {
+  const groups: number[][] = [];
+  let straightLengthM = Infinity;
+  segments.forEach((segment, index) => {
+    if (segment.curvaturePerM === 0) {
+      straightLengthM += Math.abs(segment.lengthM);
+      return;
+    }
+    if (straightLengthM > MAX_LINK_LENGTH_M) groups.push([]);
+    groups[groups.length - 1].push(index);
+    straightLengthM = 0;
+  });
+  return groups;
+}
+
+function matchTurns(
+  trace: Trace,
+  segments: readonly PositionedSegment[],
+  turnIndexes: readonly number[],
+): DrivenTurn[] {
+  const turns: DrivenTurn[] = [];
+  let remainingTrace = trace;
+  for (const index of turnIndexes) {
+    // Learners confuse the steering direction only in reverse.
+    const turn =
+      findDrivenTurn(remainingTrace, segments, index, 1) ??
+      (segments[index].gear === 'R' ? findDrivenTurn(remainingTrace, segments, index, -1) : null);
+    if (turn === null) break;
+    turns.push(turn);
+    remainingTrace = trace.slice(trace.indexOf(turn.end));
+  }
+  return turns;
+}

@@ -1,0 +1,72 @@
+import type { Diagnosis, Fault } from '../core/attempt/diagnosis';
+import { measureDistanceM } from '../core/geometry/point';
+import { getEndTimeSec, readReplayFrame, type Recording } from '../core/replay/recording';
+import {
+  createInitialState,
+  getRunTimeSec,
+  type SimulationContext,
+  type SimulationState,
+} from '../core/simulation/simulationState';
+import { TICKS_PER_SEC } from '../core/simulation/tick';
+import { CYCLE_DURATION_SEC } from '../core/simulation/trafficLights';
+import { findFrameIndex, getFrameTimeSec, sampleTrace } from './trace';
+import { restoreRouteProgress } from './restoreRouteProgress';
+
+const DEFAULT_LEAD_IN_M = 3;
+/** These faults need more room: to move the car sideways, or to gain speed and then brake. */
+const LEAD_IN_M: Partial<Record<Fault, number>> = {
+  startedClose: 9,
+  startedFar: 9,
+  startedWide: 9,
+  cutCorner: 9,
+  ranWide: 7,
+  frontSwungOut: 9,
+  steepApproach: 7,
+  drifted: 7,
+  endedSkewed: 7,
+  endedFarFromCurb: 12,
+  endedOffCenter: 12,
+  tooFast: 7,
+  harshBraking: 12,
+  ranRedLight: 15,
+};
+
+/** Returns a state with the car standing where it was at `runTimeSec`, and no events. */
+export function createSnapshot(
+  context: SimulationContext,
+  recording: Recording,
+  runTimeSec: number,
+): SimulationState {
+  const frameIndex = findFrameIndex(recording, runTimeSec);
+  const vehicle = { ...readReplayFrame(recording, frameIndex), speedMps: 0, throttle: 0, brake: 0 };
+  const tickCount = Math.round(getFrameTimeSec(recording, frameIndex) * TICKS_PER_SEC);
+  return extendTimeLimit(context, {
+    ...createInitialState(context, vehicle),
+    tickCount,
+    // Run time advances only once the odometer is above 0, and a red light has to turn green.
+    odometerM: tickCount === 0 ? 0 : measureDistanceM(context.course.spawn, vehicle.pose),
+    progress: restoreRouteProgress(context.course, recording, runTimeSec),
+  });
+}
+
+/**
+ * Rewinds the run time to at most the course's target time, which leaves two thirds of the time
+ * limit. It rewinds by whole light cycles, so every light keeps its phase.
+ */
+export function extendTimeLimit(
+  { course, difficulty }: SimulationContext,
+  state: SimulationState,
+): SimulationState {
+  const excessSec =
+    getRunTimeSec(state) - Math.max(course.targetTimeSec[difficulty], CYCLE_DURATION_SEC);
+  if (course.freeDrive || excessSec <= 0) return state;
+  const cycleCount = Math.ceil(excessSec / CYCLE_DURATION_SEC);
+  return { ...state, tickCount: state.tickCount - cycleCount * CYCLE_DURATION_SEC * TICKS_PER_SEC };
+}
+
+/** Returns the run time a few meters before the cause of the mistake, or else before the run's end. */
+export function findPracticeTimeSec(recording: Recording, diagnosis: Diagnosis | null): number {
+  const leadInM = (diagnosis && LEAD_IN_M[diagnosis.fault]) ?? DEFAULT_LEAD_IN_M;
+  return sampleTrace(recording, diagnosis?.causeTimeSec ?? getEndTimeSec(recording), leadInM)[0]
+    .timeSec;
+}
