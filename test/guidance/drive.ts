@@ -1,6 +1,5 @@
 import type { TrafficSide } from '../../src/core/course/course';
 import type { Difficulty } from '../../src/core/course/difficulty';
-import type { DrivePath } from '../../src/core/path/drivePath';
 import type { Recording } from '../../src/core/replay/recording';
 import { countEvents } from '../../src/core/simulation/runEvent';
 import { createRunLoop, MAX_FRAME_DELTA_SEC } from '../../src/core/simulation/runLoop';
@@ -38,10 +37,10 @@ export function createContext(
   return createSimulationContext(loadCourse(courseId, trafficSide), difficulty);
 }
 
-export function getReferencePath({ course }: SimulationContext): DrivePath {
-  if (course.referencePath === null)
-    throw new RangeError(`Course "${course.id}" has no referencePath`);
-  return course.referencePath;
+export function runGenerator<Result>(generator: Generator<void, Result>): Result {
+  let step = generator.next();
+  while (!step.done) step = generator.next();
+  return step.value;
 }
 
 /** Drives until the run ends, `shouldStop` holds, or the car has stood for the timeout. */

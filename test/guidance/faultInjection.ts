@@ -17,7 +17,8 @@ import { diagnoseRun } from '../../src/guidance/diagnosis/diagnoseRun';
 import { groupTurnIndexes } from '../../src/guidance/diagnosis/drivenManoeuvre';
 import { createSegmentFollower } from '../../src/guidance/follower/pathFollower';
 import { predictRouteProgress } from '../../src/guidance/route';
-import { driveRun, getReferencePath, hasContact, type Run } from './drive';
+import { getReferencePath } from '../../src/guidance/demonstration';
+import { driveRun, hasContact, type Run } from './drive';
 import type { Random } from './random';
 
 /** A drive that gets this far beyond its faulty manoeuvre has survived the fault. */
@@ -71,7 +72,7 @@ export function sampleFault(
   context: SimulationContext,
   random: Random,
 ): { fault: Fault; errors: DrivingErrors } {
-  const segments = positionSegments(getReferencePath(context));
+  const segments = positionSegments(getReferencePath(context.course));
   const manoeuvres = groupTurnIndexes(segments);
   const turnIndexes = random.pickItem(manoeuvres);
   const turns = turnIndexes.map((index) => segments[index]);
@@ -107,7 +108,7 @@ export function driveWithErrors(
   context: SimulationContext,
   errors: DrivingErrors,
 ): (Run & { hasFailed: boolean }) | null {
-  const segments = positionSegments(getReferencePath(context));
+  const segments = positionSegments(getReferencePath(context.course));
   const turnIndexes = groupTurnIndexes(segments)[errors.manoeuvreIndex];
   const approachIndex = findApproachIndex(segments, turnIndexes[0]);
   const endIndex = turnIndexes[turnIndexes.length - 1] + 1;

@@ -10,7 +10,8 @@ import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
 import type { ControlInput, VehicleState } from '../../src/core/vehicle/vehicleState';
 import type { Cue } from '../../src/guidance/cues/cue';
 import { createCueSelector } from '../../src/guidance/cues/cueSelector';
-import { driveRun, getReferencePath, hasContact, type Run } from './drive';
+import { getReferencePath } from '../../src/guidance/demonstration';
+import { driveRun, hasContact, type Run } from './drive';
 import type { Random } from './random';
 
 /** A learner whom the cue still tells to steer adjusts the wheel again after this time. */
@@ -32,7 +33,7 @@ export function driveByCues(
   context: SimulationContext,
   random: Random,
   {
-    path = getReferencePath(context),
+    path = getReferencePath(context.course),
     initialState = createInitialState(context),
   }: CuedRunOptions = {},
 ): CuedRun {

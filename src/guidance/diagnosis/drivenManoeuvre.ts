@@ -62,10 +62,7 @@ function matchTurns(
   const turns: DrivenTurn[] = [];
   let remainingTrace = trace;
   for (const index of turnIndexes) {
-    // Learners confuse the steering direction only in reverse.
-    const turn =
-      findDrivenTurn(remainingTrace, segments, index, 1) ??
-      (segments[index].gear === 'R' ? findDrivenTurn(remainingTrace, segments, index, -1) : null);
+    const turn = findDrivenTurn(remainingTrace, segments, index);
     if (turn === null) break;
     turns.push(turn);
     remainingTrace = trace.slice(trace.indexOf(turn.end));

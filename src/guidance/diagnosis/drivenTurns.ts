@@ -80,7 +80,9 @@ function findStartingTurn(trace: Trace, segment: PositionedSegment): TurnMeasure
   const turnInPoint = isTurning
     ? computeTurnInPoint(segment, end, lockDeg)
     : toLocalPoint(segment.start, pose);
-  return { start: end, end, lockDeg, turnInPoint };
+  const startIndex =
+    trace.findLastIndex(({ vehicle }) => vehicle.steeringWheelAngleDeg / lockDeg < 0.5) + 1;
+  return { start: trace.at(startIndex) ?? end, end, lockDeg, turnInPoint };
 }
 
 function computeTurnInPoint(

@@ -23,8 +23,11 @@ export function createAdvice(
   counterfactual: Counterfactual | null,
 ): Advice {
   if (counterfactual === null) return createGeneralAdvice(fault, cause.timeSec);
+  // If the failure came before the steering, how late the learner would have steered is unknown.
+  const isUnknown =
+    cause.odometerM === 0 && (fault === 'turnedLate' || fault === 'counterSteeredLate');
   const correctionM =
-    'shift' in remedy ? Math.abs(remedy.shift.forwardM + remedy.shift.leftM) : null;
+    'shift' in remedy && !isUnknown ? Math.abs(remedy.shift.forwardM + remedy.shift.leftM) : null;
   return { fault, correctionM, causeTimeSec: cause.timeSec, counterfactual };
 }
 

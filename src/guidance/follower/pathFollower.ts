@@ -4,6 +4,7 @@ import {
   type DrivePath,
   type PositionedSegment,
 } from '../../core/path/drivePath';
+import type { SimulationState } from '../../core/simulation/simulationState';
 import type { Driver } from '../../core/simulation/stepSimulation';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import { measurePathError } from './pathError';
@@ -25,12 +26,16 @@ export function createPathFollower(path: DrivePath, lights: readonly LightCycle[
 export function createSegmentFollower(
   segments: readonly PositionedSegment[],
   lights: readonly LightCycle[],
+  onSegmentStart?: (segment: PositionedSegment, state: SimulationState) => void,
 ): Driver {
   let segmentIndex = 0;
 
   return (state) => {
     const { vehicle } = state;
-    if (hasFinishedSegment(segments, segmentIndex, vehicle)) segmentIndex += 1;
+    if (hasFinishedSegment(segments, segmentIndex, vehicle)) {
+      segmentIndex += 1;
+      onSegmentStart?.(segments[segmentIndex], state);
+    }
 
     const steeringWheelAngleDeg = computeSteeringCommandDeg(segments, segmentIndex, vehicle);
     const isSteeringAtStandstill =

@@ -1,0 +1,66 @@
+import type { DrivePath } from '../../src/core/path/drivePath';
+import { getEndTimeSec, type Recording } from '../../src/core/replay/recording';
+import type { SimulationContext, SimulationState } from '../../src/core/simulation/simulationState';
+import { INITIAL_DETECTORS } from '../../src/core/simulation/detectEvents';
+import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
+import type { Gear } from '../../src/core/vehicle/vehicleState';
+import { createPathFollower } from '../../src/guidance/follower/pathFollower';
+import { createSnapshot, extendTimeLimit } from '../../src/guidance/snapshot';
+import { driveRun, hasContact, isCleanCompletion } from './drive';
+import type { Random } from './random';
+
+/**
+ * Returns a standing car after one to three random moves from a random moment of `demonstration`.
+ * A move has any gear and steering, and ends after 1 to 6 m or at a contact.
+ */
+export function sampleStrayState(
+  context: SimulationContext,
+  demonstration: Recording,
+  random: Random,
+): SimulationState {
+  let state = createSnapshot(
+    context,
+    demonstration,
+    random.sampleUniform(0, getEndTimeSec(demonstration)),
+  );
+  for (let moveCount = random.pickItem([1, 2, 3]); moveCount > 0; moveCount -= 1) {
+    const gear = random.pickItem<Gear>(['D', 'R']);
+    const input = {
+      steeringWheelAngleDeg: random.sampleUniform(-540, 540),
+      throttle: computeThrottleForSpeed(random.sampleUniform(2, 6), gear),
+      brake: 0,
+      gear,
+    };
+    const endOdometerM = state.odometerM + random.sampleUniform(1, 6);
+    const { finalState } = driveRun(context, () => input, {
+      initialState: state,
+      shouldStop: (current) => hasContact(current) || current.odometerM >= endOdometerM,
+    });
+    state = stopCar(context, finalState);
+  }
+  return state;
+}
+
+/** Resets the detectors too, so that even a contact with the obstacle that the car touches counts. */
+export function stopCar(context: SimulationContext, state: SimulationState): SimulationState {
+  const vehicle = { ...state.vehicle, speedMps: 0, throttle: 0 };
+  return extendTimeLimit(context, {
+    ...state,
+    vehicle,
+    detectors: INITIAL_DETECTORS,
+    events: [],
+    outcome: null,
+  });
+}
+
+/** Tells whether the path follower completes the course along `path` without a contact or a red light. */
+export function canFollowPath(
+  context: SimulationContext,
+  initialState: SimulationState,
+  path: DrivePath,
+): boolean {
+  const driver = createPathFollower(path, context.course.lights);
+  return isCleanCompletion(
+    driveRun(context, driver, { initialState, shouldStop: hasContact }).finalState,
+  );
+}
