@@ -1,9 +1,17 @@
 const { transform } = require('jest-expo/jest-preset');
 
-const babelTransform = transform['\\.[jt]sx?$'];
+const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
 const transformIgnorePatterns = [
-  '/node_modules/(?![^/]*(react-native|expo|navigation|gifted-charts)|three|arktype|flatbush|flatqueue|p-limit|p-timeout|yocto-queue)',
+  '/node_modules/(?![^/]*(react-native|expo|navigation|gifted-charts)|three|arktype|flatbush|flatqueue|p-limit|p-timeout|yocto-queue|react-error-boundary)',
 ];
+
+function createTransform(platform) {
+  const caller = { ...babelOptions.caller, platform };
+  return {
+    '\\.[jt]sx?$': [transformer, { ...babelOptions, caller }],
+    '\\.mjs$': [transformer, babelOptions],
+  };
+}
 
 function createScreenProject(platform) {
   return {
@@ -14,7 +22,7 @@ function createScreenProject(platform) {
     fakeTimers: { enableGlobally: true },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
-    transform: { '\\.mjs$': babelTransform },
+    transform: createTransform(platform),
     transformIgnorePatterns,
   };
 }
@@ -28,7 +36,7 @@ module.exports = {
       // A global lookup is slow in Jest's sandbox, and the simulation calls Math in every tick.
       sandboxInjectedGlobals: ['Math'],
       setupFiles: ['./src/root/configureRuntime.ts'],
-      transform: { '\\.m?[jt]sx?$': babelTransform },
+      transform: createTransform('ios'),
       transformIgnorePatterns,
     },
     createScreenProject('ios'),
