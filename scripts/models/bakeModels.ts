@@ -6,7 +6,7 @@ import {
   addCarShadow,
   addPlayerCar,
   addPlayerDoorMirrors,
-  addPlayerSides,
+  addPlayerSide,
   addPlayerWheel,
   PARKED_CAR,
   SIMPLE_PARKED_CAR,
@@ -48,7 +48,7 @@ writeAsset('car', {
   brakeLamps: bakeCarPart(addLitBrakeLamps),
   reverseLamps: bakeCarPart(addLitReverseLamps),
   shadow: bakeCarPart(addCarShadow),
-  sides: bakeCarPart(addPlayerSides),
+  side: bakeCarPart(addPlayerSide),
   wheel: bakeModel(addPlayerWheel),
 });
 

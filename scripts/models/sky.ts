@@ -6,13 +6,13 @@ import { createRange, FULL_TURN_RAD, mixColors, type Triple } from './mesh/math'
 import type { ModelBuilder } from './mesh/ModelBuilder';
 
 const RADIUS = 100;
-const DOME_ELEVATIONS_RAD = [-0.5, 0, 0.04, 0.09, 0.17, 0.3, 0.6, Math.PI / 2];
+const DOME_ELEVATIONS_RAD = [-0.5, 0, 0.04, 0.09, 0.17, 0.35, 0.6, 0.9, Math.PI / 2];
 const HILL_LAYERS = [
   { color: '#B3CFDC', height: 8 },
   { color: '#9EC4BE', height: 5.8 },
   { color: '#9AC39C', height: 3.8 },
 ];
-const CLOUD_COUNT = 12;
+const CLOUD_COUNT = 16;
 const CLOUD_LOBES = [
   { x: -2, radius: 0.5 },
   { x: 1.9, radius: 0.55 },
@@ -41,7 +41,7 @@ function getSkyColor(elevationRad: number): Color {
     '#94CBF3',
     MathUtils.smoothstep(elevationRad, 0, 0.15),
   );
-  return mixColors(lowColor, '#3F8FE0', MathUtils.smoothstep(elevationRad, 0.08, 0.6));
+  return mixColors(lowColor, '#3F8FE0', MathUtils.smoothstep(elevationRad, 0.06, 0.9));
 }
 
 function addHills(builder: ModelBuilder): void {
@@ -65,7 +65,7 @@ function addClouds(builder: ModelBuilder): void {
     const azimuth = meanAzimuth + getNumber(-0.12, 0.12);
     const size = getNumber(2.1, 3.2);
     const cloud = builder.withTransform({
-      position: getRingPoint(azimuth, getNumber(9, 19)).toArray(),
+      position: getRingPoint(azimuth, getNumber(9, 19) * pickItem([1, 1, 1.8, 4])).toArray(),
       rotation: [0, azimuth + Math.PI, 0],
       scale: [size * pickItem([1.15, -1.15]), size, size],
     });

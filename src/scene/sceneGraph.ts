@@ -79,6 +79,8 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
 
   // `manual` keeps fiber from replacing the projection matrix.
   const camera = Object.assign(new PerspectiveCamera(), { manual: true });
+  camera.layers.enable(LAYERS.mainView);
+  camera.layers.enable(LAYERS.nearGround);
 
   let previousVehicle: SceneFrame['vehicle'] | null = null;
   let areMaterialsCompiled = false;
@@ -102,11 +104,9 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
         options.animatesCameraChanges,
       );
       applyViewpoint(camera, viewpoint, viewSize, adaptiveQuality.getQuality().drawDistanceM);
-      camera.layers.set(
-        viewpoint.heightM < CABIN_HEIGHT_M ? LAYERS.cockpitView : LAYERS.outsideView,
-      );
-      camera.layers.enable(LAYERS.mainView);
-      camera.layers.enable(LAYERS.allViews);
+      const isInside = viewpoint.heightM < CABIN_HEIGHT_M;
+      camera.layers.enable(isInside ? LAYERS.cockpitView : LAYERS.outsideView);
+      camera.layers.disable(isInside ? LAYERS.outsideView : LAYERS.cockpitView);
       mirrors.followVehicle(
         vehicle,
         smoothingSec,

@@ -42,13 +42,13 @@ export function addPlayerWheel(builder: ModelBuilder): void {
   addWheel(builder, PLAYER_STYLE);
 }
 
-/** Adds the triangles of the player's car that the door mirrors show. */
-export function addPlayerSides(builder: ModelBuilder): void {
+/** Adds the triangles of the player's car that the left door mirror shows. */
+export function addPlayerSide(builder: ModelBuilder): void {
   const car = new ModelBuilder();
   addStaticCar(car, PLAYER_STYLE);
   for (let index = 0; index < car.vertices.length; index += 3) {
     const corners = car.vertices.slice(index, index + 3);
-    if (corners.some(({ position: { x, z } }) => Math.abs(x) > 0.62 && z < 0.2 && z > -1.8)) {
+    if (corners.some(({ position: { x, z } }) => x > 0.62 && z < 0.2 && z > -1.8)) {
       // At a grazing angle, full gloss would reflect so much sky that the outline is lost.
       builder.addTriangle(corners.map((corner) => ({ ...corner, finish: FINISH.plastic })));
     }

@@ -44,7 +44,6 @@ export function addShell(builder: ModelBuilder, style: CarStyle): void {
     paint,
     FINISH.paint,
   );
-  if (!style.hasSmallParts) return;
   for (const axleZ of AXLE_POSITIONS_Z) addWheelArch(builder, style, axleZ);
 }
 

@@ -50,7 +50,7 @@ export function addWheel(
     face.addDisc([0, 0, 0.06], 0.15, '#4A515D');
   }
   addLathe(hasSmallParts ? TIRE_PROFILE : SIMPLE_TIRE_PROFILE, '#23262D');
-  if (hasSmallParts) addLathe(RIM_PROFILE, ALLOY_COLOR, FINISH.satin);
+  addLathe(RIM_PROFILE, ALLOY_COLOR, FINISH.satin);
   for (const angle of createRange(0, FULL_TURN_RAD, SPOKE_PAIR_COUNT).slice(1)) {
     face
       .withTransform({ rotation: [0, 0, angle] })

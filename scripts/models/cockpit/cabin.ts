@@ -88,7 +88,7 @@ function addTube(
 
 function addPillars(builder: ModelBuilder): void {
   addTrimmedTube(builder, A_PILLAR_AND_ROOF_RAIL, 0.024, [-0.008, 0.003, 0.016]);
-  addTrimmedTube(builder, B_PILLAR, 0.03, [0.012, 0, 0.018]);
+  addTrimmedTube(builder, B_PILLAR, 0.028, [0.013, 0, 0.003]);
   addTrimmedTube(builder, C_PILLAR, 0.065, [-0.012, 0, -0.02]);
 }
 

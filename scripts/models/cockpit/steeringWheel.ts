@@ -19,13 +19,13 @@ export function addSteeringWheel(builder: ModelBuilder): void {
     { rotation: [0, 0, (Math.PI - CENTER_MARK_RAD) / 2], finish: FINISH.retroreflective },
   );
   builder.addMirrored(addSpokes);
-  builder.addSuperellipsoid([0, -0.012, 0], [0.132, 0.112, 0.06], '#333A48', {
+  builder.addSuperellipsoid([0, 0, 0], [0.132, 0.088, 0.056], '#333A48', {
     roundness: 0.7,
     segmentCount: 20,
     finish: FINISH.plastic,
   });
-  builder.addDisc([0, -0.008, 0.031], 0.02, COLORS.chrome, { finish: FINISH.paint });
-  builder.addDisc([0, -0.008, 0.032], 0.015, PALETTE.playerPaint);
+  builder.addDisc([0, 0, 0.029], 0.02, COLORS.chrome, { finish: FINISH.paint });
+  builder.addDisc([0, 0, 0.03], 0.015, PALETTE.playerPaint);
 }
 
 function addSpokes(builder: ModelBuilder): void {
@@ -37,7 +37,7 @@ function addSpokes(builder: ModelBuilder): void {
   // The lower spokes stand apart, so that they do not cover the instruments at full lock.
   builder
     .withTransform({ rotation: [0, 0, 0.62] })
-    .addBox([0, -0.108, 0], [0.011, 0.105, 0.012], COLORS.chrome, { finish: FINISH.paint });
+    .addBox([0, -0.1, 0], [0.011, 0.12, 0.012], COLORS.chrome, { finish: FINISH.paint });
   for (const x of [0.09, 0.118])
     builder.addPanel([x, 0, 0.01], [0.021, 0.022], '#566074', { radius: 0.005 });
 }

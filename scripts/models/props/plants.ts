@@ -2,7 +2,6 @@ import {
   ConeGeometry,
   IcosahedronGeometry,
   SphereGeometry,
-  OctahedronGeometry,
   Vector3,
   type BufferGeometry,
   type Color,
@@ -184,7 +183,7 @@ function createFlowers(color: string): AddParts {
     const { getNumber } = createRandom(4);
     addGrassTuft(builder);
     for (let index = 0; index < 5; index++) {
-      builder.addGeometry(new OctahedronGeometry(getNumber(0.04, 0.055)), color, {
+      builder.addGeometry(new ConeGeometry(getNumber(0.045, 0.06), 0.05, 4, 1, true), color, {
         position: new Vector3()
           .setFromCylindricalCoords(0.16 + index * 0.08, index * 2.4, 0.06)
           .toArray(),

@@ -54,7 +54,7 @@ function addConeBands(builder: ModelBuilder, segmentCount: number): void {
       [0, bottomY, 0],
       [getRadius(bottomY), getRadius(topY), topY - bottomY],
       color,
-      { segmentCount },
+      { segmentCount, finish: [0, 0.4] },
     );
   }
 }

@@ -24,5 +24,5 @@ export interface Mount {
   readonly tiltRad: number;
 }
 
-export const STEERING_WHEEL_MOUNT: Mount = { forwardM: 1.67, heightM: 0.872, tiltRad: 0.38 };
-export const INSTRUMENTS_MOUNT: Mount = { forwardM: 1.825, heightM: 0.905, tiltRad: 0.25 };
+export const STEERING_WHEEL_MOUNT: Mount = { forwardM: 1.67, heightM: 0.868, tiltRad: 0.38 };
+export const INSTRUMENTS_MOUNT: Mount = { forwardM: 1.825, heightM: 0.915, tiltRad: 0.25 };

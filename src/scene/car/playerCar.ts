@@ -35,15 +35,18 @@ export function createPlayerCar(materials: Materials): PlayerCar {
   const rearWheels = createAxle(0);
   const brakeLamps = createPart('brakeLamps');
   const reverseLamps = createPart('reverseLamps');
-  const shadow = createMesh(loadModel(carModels.shadow), materials, 'shadow', LAYERS.outsideView);
-  shadow.layers.enable(LAYERS.doorMirrors);
+  const shadow = createMesh(loadModel(carModels.shadow), materials, 'shadow', LAYERS.nearGround);
+  const leftSide = createPart('side', LAYERS.leftMirror);
+  const rightSide = createPart('side', LAYERS.rightMirror);
+  rightSide.scale.z = -1;
   let rollRad = 0;
 
   return {
     root: new Group().add(
       shadow,
       createPart('body'),
-      createPart('sides', LAYERS.doorMirrors),
+      leftSide,
+      rightSide,
       brakeLamps,
       reverseLamps,
       ...frontWheels,

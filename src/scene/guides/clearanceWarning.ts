@@ -5,7 +5,7 @@ import { PROXIMITY_RANGE_M } from '../../core/simulation/simulationState';
 import { locateWarning } from '../car/locateWarning';
 import { PALETTE } from '../palette';
 import { getDecalTint, type Materials } from '../rendering/materials';
-import { applyPose, createMesh, ORIGIN } from '../rendering/meshes';
+import { applyPose, createMesh, LAYERS, ORIGIN } from '../rendering/meshes';
 import type { Guide } from './guide';
 import { createRingGeometry, type Ring } from './rings';
 
@@ -21,7 +21,12 @@ const FAR_TINT = toTint(PALETTE.warning);
 
 /** Shows arcs from the body toward the nearest obstacle, which fade in and turn red as it nears. */
 export function createClearanceWarning(materials: Materials): Guide {
-  const root = createMesh(createRingGeometry([ORIGIN], ARCS), materials, 'clearanceWarning');
+  const root = createMesh(
+    createRingGeometry([ORIGIN], ARCS),
+    materials,
+    'clearanceWarning',
+    LAYERS.nearGround,
+  );
 
   return {
     root,

@@ -13,8 +13,8 @@ import type { Guide } from './guide';
 import { createSampleColors, createWheelPaths, type WheelPaths } from './wheelPaths';
 
 const MIN_SAMPLE_SPACING_M = 0.2;
-/** Limits the triangles of a long recording. It is at least 160 m of path. */
-const MAX_VISIBLE_SAMPLE_COUNT = 800;
+/** Limits the triangles of a long recording. It is at least 80 m of path. */
+const MAX_VISIBLE_SAMPLE_COUNT = 400;
 
 interface Trace {
   readonly recording: Recording;

@@ -4,7 +4,7 @@ import { advancePose } from '../../core/geometry/pose';
 import { computeCurvaturePerM } from '../../core/vehicle/steering';
 import type { Gear, VehicleState } from '../../core/vehicle/vehicleState';
 import type { Materials } from '../rendering/materials';
-import { applyPose, createMesh, ORIGIN } from '../rendering/meshes';
+import { applyPose, createMesh, LAYERS, ORIGIN } from '../rendering/meshes';
 import type { Guide } from './guide';
 import { createSampleColors, createWheelPaths } from './wheelPaths';
 
@@ -14,7 +14,7 @@ const PREDICTION_DISTANCE_M: Record<Gear, number> = { D: 6.5, R: -4.8 };
 /** Shows where the wheels will go at the current steering wheel angle and gear. */
 export function createGhostLines(materials: Materials): Guide {
   const paths = createWheelPaths(INTERVAL_COUNT + 1);
-  const root = createMesh(paths.geometry, materials, 'guide');
+  const root = createMesh(paths.geometry, materials, 'guide', LAYERS.nearGround);
   for (let index = 0; index <= INTERVAL_COUNT; index++) {
     paths.setColors(
       index,

@@ -12,7 +12,7 @@ import { BODY_WIDTH_M } from '../../core/vehicle/dimensions';
 import type { Gear } from '../../core/vehicle/vehicleState';
 import { PALETTE } from '../palette';
 import type { Materials } from '../rendering/materials';
-import { createMesh, replaceGeometry } from '../rendering/meshes';
+import { createMesh, LAYERS, replaceGeometry } from '../rendering/meshes';
 import { packColor } from '../rendering/packColor';
 import { PolygonBuilder } from '../rendering/PolygonBuilder';
 import type { Guide } from './guide';
@@ -25,7 +25,7 @@ const COLORS: Record<Gear, string> = { D: PALETTE.goal, R: PALETTE.reverseGuide 
 
 /** Shows the rear axle's path: solid in D, dashed in R, with a bar wherever the car stops. */
 export function createRecoveryPath(materials: Materials): Guide {
-  const root = createMesh(createPathGeometry([]), materials, 'guide');
+  const root = createMesh(createPathGeometry([]), materials, 'guide', LAYERS.nearGround);
   let drawnPath: DrivePath | null = null;
 
   return {

@@ -43,7 +43,7 @@ const TILTED_PITCH_DEG = 16;
 const TILT_DECAY_SEC = 0.3;
 /** The inner mirror tilts over this range of the steering wheel angle. */
 const TIGHT_TURN_RANGE_DEG = [270, 400] as const;
-const DRAW_DISTANCE_M = 80;
+const DRAW_DISTANCE_M = 62;
 const HORIZONTAL_FLIP = new Vector3(-1, 1, 1);
 
 export interface MirrorCamera {
@@ -58,7 +58,8 @@ export function createMirrorCamera(mirrorId: MirrorId, trafficSide: TrafficSide)
   const isCurbSide = leftSign === -getDriverSideSign(trafficSide);
   const camera = new PerspectiveCamera();
   camera.layers.enable(LAYERS.mirrors);
-  if (mirrorId !== 'rear') camera.layers.enable(LAYERS.doorMirrors);
+  camera.layers.enable(LAYERS[`${mirrorId}Mirror`]);
+  if (mirrorId !== 'rear') camera.layers.enable(LAYERS.nearGround);
   let tiltRatio = 0;
 
   function getTargetTiltRatio({ gear, steeringWheelAngleDeg }: VehicleState): number {

@@ -5,9 +5,9 @@ export interface Quality {
 }
 
 export const QUALITY_LEVELS: readonly Quality[] = [
-  { drawDistanceM: 170, showsSceneryShadows: true },
-  { drawDistanceM: 130, showsSceneryShadows: true },
-  { drawDistanceM: 100, showsSceneryShadows: false },
+  { drawDistanceM: 180, showsSceneryShadows: true },
+  { drawDistanceM: 150, showsSceneryShadows: true },
+  { drawDistanceM: 120, showsSceneryShadows: false },
 ];
 
 /** Just under 30, so that a display limited to 30 Hz keeps its quality. */

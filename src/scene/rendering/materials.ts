@@ -34,7 +34,7 @@ export type Materials = Readonly<Record<MaterialName, ShaderMaterial>>;
 
 const NOISE_TEXTURE_SIZE = 64;
 
-/** `transparent` would move a mesh behind every opaque one, whatever its `renderOrder`. */
+/** `transparent` would draw a mesh after every opaque one, whatever its `renderOrder`. */
 const ALPHA_BLENDING: ShaderMaterialParameters = {
   blending: CustomBlending,
   blendSrcAlpha: ZeroFactor,
@@ -44,7 +44,7 @@ const ALPHA_BLENDING: ShaderMaterialParameters = {
 
 export function createMaterials(): Materials {
   const ground = { ...GROUND_SHADER, uniforms: { noiseTexture: { value: createNoiseTexture() } } };
-  const ghost = { ...SOLID_SHADER, uniforms: { ghostRatio: { value: 1 } } };
+  const ghost = { ...SOLID_SHADER, uniforms: { isGhost: { value: true } } };
   return {
     mirrorMask: new ShaderMaterial({ ...MASK_SHADER, colorWrite: false }),
     sky: new ShaderMaterial({ ...SKY_SHADER, depthWrite: false }),
@@ -52,7 +52,7 @@ export function createMaterials(): Materials {
     curb: new ShaderMaterial(ground),
     shadow: createDecalMaterial({ coversCar: false }),
     guide: createDecalMaterial({ coversCar: false, side: DoubleSide }),
-    solid: new ShaderMaterial({ ...SOLID_SHADER, uniforms: { ghostRatio: { value: 0 } } }),
+    solid: new ShaderMaterial({ ...SOLID_SHADER, uniforms: { isGhost: { value: false } } }),
     ghostDepth: new ShaderMaterial({ ...ghost, colorWrite: false }),
     ghost: new ShaderMaterial({ ...ghost, ...ALPHA_BLENDING }),
     clearanceWarning: createDecalMaterial({ coversCar: true }),

@@ -12,7 +12,11 @@ export const LAYERS = {
   outsideView: 2,
   cockpitView: 3,
   mirrors: 4,
-  doorMirrors: 5,
+  leftMirror: 5,
+  rightMirror: 6,
+  rearMirror: 7,
+  /** Every view but the rear-view mirror, which does not show the ground near the car. */
+  nearGround: 8,
 } as const;
 export type Layer = (typeof LAYERS)[keyof typeof LAYERS];
 

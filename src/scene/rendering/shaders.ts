@@ -38,11 +38,12 @@ const PROJECTION = /* glsl */ `
 const FOG = /* glsl */ `
   in vec2 vFogOffset;
 
-  float getFogRatio() { return smoothstep(0.16, 0.95, length(vFogOffset)); }
+  float getFogRatio() { return smoothstep(0.2, 0.95, length(vFogOffset)); }
 
   vec3 toFoggedSrgb(vec3 radiance) {
     const vec3 GAMMA = vec3(1.0 / 2.2);
-    return mix(pow(max(radiance, 0.0), GAMMA), pow(${toVec3(PALETTE.horizon)}, GAMMA), getFogRatio());
+    vec3 fogColor = pow(${toVec3(PALETTE.horizon)}, GAMMA);
+    return mix(pow(max(radiance, 0.0), GAMMA), fogColor, getFogRatio());
   }
 `;
 
@@ -70,7 +71,7 @@ export const SOLID_SHADER: ShaderSource = {
   fragmentShader: /* glsl */ `
     ${LIGHTING}
     ${FOG}
-    uniform float ghostRatio;
+    uniform bool isGhost;
     in vec3 vAlbedo;
     in vec3 vNormal;
     in vec3 vViewOffset;
@@ -83,15 +84,17 @@ export const SOLID_SHADER: ShaderSource = {
       float skyRatio = smoothstep(-0.04, 0.06, reflection.y);
       float sunAlignment = max(dot(reflection, SUN_DIRECTION), 0.0);
 
-      vec3 sky = mix(vec3(0.7, 1.1, 1.35), vec3(0.05, 0.42, 0.95), smoothstep(0.0, 0.6, reflection.y));
+      float zenithRatio = smoothstep(0.0, 0.6, reflection.y);
+      vec3 sky = mix(vec3(0.7, 1.1, 1.35), vec3(0.05, 0.42, 0.95), zenithRatio);
       // A bright area that turns with the camera keeps a highlight on the roof in every view.
       float highlight = dot(mat3(viewMatrix) * reflection, vec3(-0.49, 0.835, -0.245));
       sky += vec3(0.7, 1.25, 1.6) * smoothstep(0.86, 0.9, highlight);
 
       radiance *= 1.0 - 0.34 * reflectivity * (1.0 - skyRatio);
       radiance = mix(radiance, mix(vec3(0.06, 0.08, 0.12), sky, skyRatio), fresnel * reflectivity);
-      radiance += reflectivity * vec3(0.7, 0.64, 0.55) * pow(sunAlignment, 160.0);
-      return radiance + reflectivity * (vAlbedo * 0.4 + vec3(0.01, 0.05, 0.06)) * pow(sunAlignment, 7.0);
+      vec3 glint = vec3(0.7, 0.64, 0.55) * pow(sunAlignment, 160.0);
+      vec3 sheen = (vAlbedo * 0.4 + vec3(0.01, 0.05, 0.06)) * pow(sunAlignment, 7.0);
+      return radiance + reflectivity * (glint + sheen);
     }
 
     void main() {
@@ -99,7 +102,8 @@ export const SOLID_SHADER: ShaderSource = {
       vec3 radiance = vAlbedo * getIrradiance(unitNormal);
       if (vFinish.x > 0.0) radiance = addReflection(radiance, unitNormal, vFinish.x);
       vec3 srgb = toFoggedSrgb(mix(radiance, vAlbedo, vFinish.y));
-      gl_FragColor = mix(vec4(srgb, 1.0), vec4(0.55 * srgb.ggg + vec3(0.52, 0.57, 0.66), 0.66), ghostRatio);
+      vec4 ghostColor = vec4(0.55 * srgb.ggg + vec3(0.47, 0.52, 0.6), 0.7);
+      gl_FragColor = isGhost ? ghostColor : vec4(srgb, 1.0);
     }
   `,
 };
@@ -133,11 +137,12 @@ export const GROUND_SHADER: ShaderSource = {
     in vec2 vGroundPoint;
 
     // The fraction of the pixel that joints cover, which needs no multisampling to look smooth.
-    float getJointCoverage() {
+    float getJointCoverage(vec2 tilePoint) {
       const float JOINT_WIDTH = 0.03;
       vec2 pixelSize = fwidth(vPattern.xy) + 0.001;
-      vec2 jointDistance = 0.5 - abs(fract(vPattern.xy) - 0.5);
-      vec2 coverage = clamp((0.5 * JOINT_WIDTH - jointDistance) / pixelSize + 0.5, vec2(0.0), min(JOINT_WIDTH / pixelSize, 1.0));
+      vec2 jointDistance = 0.5 - abs(fract(tilePoint) - 0.5);
+      vec2 coverage = (0.5 * JOINT_WIDTH - jointDistance) / pixelSize + 0.5;
+      coverage = clamp(coverage, vec2(0.0), min(JOINT_WIDTH / pixelSize, 1.0));
       return max(coverage.x, coverage.y);
     }
 
@@ -148,12 +153,16 @@ export const GROUND_SHADER: ShaderSource = {
     }
 
     void main() {
-      float patchRatio = texture(noiseTexture, mat2(0.8, 0.6, -0.6, 0.8) * vGroundPoint / 420.0).r;
+      const mat2 PATCH_ROTATION = mat2(0.8, 0.6, -0.6, 0.8);
+      float patchRatio = texture(noiseTexture, PATCH_ROTATION * vGroundPoint / 420.0).r;
       float grain = texture(noiseTexture, vGroundPoint / 3.0).g;
-      float tileShade = fract(7.31 * sin(dot(floor(vPattern.xy), vec2(12.99, 4.14))));
+      // Each row of tiles is offset by half a tile.
+      vec2 tilePoint = vPattern.xy + vec2(0.5 * floor(vPattern.y), 0.0);
+      float tileShade = fract(7.31 * sin(dot(floor(tilePoint), vec2(12.99, 4.14))));
 
-      vec3 radiance = vRadiance * mix(vec3(0.91 + 0.18 * patchRatio), getGrassColor(patchRatio), vPattern.z);
-      radiance *= (0.95 + 0.1 * grain) * (1.0 - 0.11 * tileShade) * (1.0 - 0.42 * getJointCoverage());
+      vec3 surface = mix(vec3(0.91 + 0.18 * patchRatio), getGrassColor(patchRatio), vPattern.z);
+      vec3 radiance = vRadiance * surface * (0.95 + 0.1 * grain);
+      radiance *= (1.0 - 0.11 * tileShade) * (1.0 - 0.42 * getJointCoverage(tilePoint));
       gl_FragColor = vec4(toFoggedSrgb(radiance), 1.0);
     }
   `,

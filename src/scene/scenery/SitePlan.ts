@@ -21,7 +21,7 @@ const SLIM_PROP_NAMES: readonly PropName[] = ['lampPost'];
 const SLIM_PROP_RADIUS_M = 0.15;
 const MIN_ROAD_GAP_M = 0.3;
 /** A prop does not fill its bounding circle, so the circles may overlap a little. */
-const FOOTPRINT_RATIO = 0.85;
+const FOOTPRINT_RATIO = 0.92;
 const ROUTE_VICINITY_M = 22;
 
 /** Collects scenery, and refuses a prop that would overlap the road or another prop. */

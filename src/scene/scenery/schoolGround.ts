@@ -21,7 +21,7 @@ export function addSchoolGround(plan: SitePlan): void {
   const school = addSchool(plan);
   addDeadEndGroves(plan);
   addCones(plan);
-  addPlantRow(plan, ['bush'], { spacingM: 11, setbackM: 4.2, jitterM: 1.4 });
+  addPlantRow(plan, ['bush'], { spacingM: 13, setbackM: 4.2, jitterM: 1.4 });
   addPlantRow(plan, MEADOW_PLANT_NAMES, { spacingM: 2.6, setbackM: 3, jitterM: 2 });
   // The lawn in front of the school has no trees, which keeps the building in view.
   if (school) plan.reserveGround(advancePose(school, 28, 0), 11);
@@ -60,7 +60,8 @@ function addDeadEndGroves(plan: SitePlan): void {
     const hasRoadAt = (forwardM: number, leftM: number): boolean =>
       roadMap.containsPoint(getLotPose(end, -forwardM, leftM));
     const isDeadEnd = hasRoadAt(30, 0) && hasRoadAt(15, 0) && !hasRoadAt(3, 7) && !hasRoadAt(3, -7);
-    if (!isDeadEnd || !plan.tryAddProp('cottage', getLotPose(end, 9.5, 0))) continue;
+    if (!isDeadEnd || !plan.tryAddProp('cottage', getLotPose(end, 9, 0))) continue;
+    plan.addProp('gardenPath', getLotPose(end, 2.7, 0));
     for (let forwardM = -2; forwardM < GROVE_LENGTH_M; forwardM += 4) {
       for (const side of [-1, 1])
         addPlant(plan, TREE_NAMES, getLotPose(end, -forwardM, side * 10.5), {

@@ -32,7 +32,7 @@ const WALL_WIDTH_M = 0.3;
 export const PAVEMENT_SETBACK_M = 2;
 
 const CURB_STONES = { lengthM: 0.9, rowCount: 1 };
-const WALL_STONES = { lengthM: 0.55, rowCount: 4 };
+const WALL_STONES = { lengthM: 0.42, rowCount: 5 };
 
 function createPoint(setbackM: number, heightM: number, color: string): ProfilePoint {
   return { setbackM, heightM, color };

@@ -50,6 +50,7 @@ export function createWorld(course: Course, roadMap: RoadMap, materials: Materia
     ...batches.map(({ mesh }) => mesh),
     ...signalLenses.meshes,
   );
+  root.name = 'world';
   root.traverse((object) => {
     object.matrixAutoUpdate = false;
   });
