@@ -10,7 +10,7 @@ export type SignDetail =
       readonly z: number;
     };
 
-export interface CourseSign {
+export interface SignDesign {
   readonly color: 'green' | 'yellow' | 'blue';
   readonly details: readonly SignDetail[];
 }
@@ -29,7 +29,7 @@ export interface CourseDefinition<Id extends string> extends Pick<
   readonly id: Id;
   /** `null` makes the course a free drive. */
   readonly normalTargetTimeSec: number | null;
-  readonly sign: CourseSign;
+  readonly sign: SignDesign;
   /** Called when the course is first opened. */
   createLayout(): LayoutDefinition;
 }

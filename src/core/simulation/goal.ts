@@ -1,8 +1,9 @@
 import type { Course, Goal } from '../course/course';
-import { toLocalPoint, toWorldPoint, type Pose } from '../geometry/pose';
+import { isPointInBox } from '../geometry/box';
+import { advancePose, toLocalPoint, toWorldPoint, type Pose } from '../geometry/pose';
 import { wrapAngle } from '../geometry/scalar';
 import { RAD_PER_DEG } from '../units';
-import { BODY_CORNERS } from '../vehicle/dimensions';
+import { BODY_CENTER_FORWARD_M, BODY_CORNERS } from '../vehicle/dimensions';
 import type { RouteProgress } from './routeProgress';
 
 /** The first condition of the goal that is not met. A direction says where the car has to move. */
@@ -46,4 +47,17 @@ export function findPoseViolation(goal: Goal, pose: Pose): GoalViolation | null 
   ] as const;
   const largest = overhangs.reduce((max, item) => (item.distanceM > max.distanceM ? item : max));
   return largest.distanceM > 0 ? largest : null;
+}
+
+/** Like `findGoalViolation`, but `null` unless the body's center is in the box or just outside. */
+export function findNearGoalViolation(
+  course: Course,
+  progress: RouteProgress,
+  pose: Pose,
+): GoalViolation | null {
+  const { goal } = course;
+  if (goal === null) return null;
+  const bodyCenter = advancePose(pose, BODY_CENTER_FORWARD_M, 0);
+  const isNear = isPointInBox(bodyCenter, { ...goal, l: goal.l + 2, w: goal.w + 1 });
+  return isNear ? findGoalViolation(course, goal, progress, pose) : null;
 }

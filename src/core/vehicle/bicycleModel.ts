@@ -35,14 +35,15 @@ export function stepVehicle(
     durationSec,
   );
 
-  const startSpeedMps = gear === vehicle.gear ? Math.abs(vehicle.speedMps) : 0;
   const accelerationMps2 = computeAccelerationMps2({
-    speedMps: startSpeedMps,
+    speedMps: vehicle.speedMps,
     throttle,
     brake,
     gear,
   });
-  const endSpeedMps = startSpeedMps + accelerationMps2 * durationSec;
+  // The tick of a gear change ends at a standstill.
+  const endSpeedMps =
+    gear === vehicle.gear ? Math.abs(vehicle.speedMps) + accelerationMps2 * durationSec : 0;
   const speedMps = gear === 'D' ? Math.max(0, endSpeedMps) : Math.min(0, -endSpeedMps);
 
   const pose = integratePose(vehicle, { speedMps, steeringWheelAngleDeg }, durationSec);
