@@ -1,0 +1,65 @@
+import EyeIcon from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore, type StoreApi } from 'zustand';
+
+import { clamp } from '../../core/geometry/scalar';
+import type { ScreenRect } from '../../scene/sceneProps';
+import { createAdjustableProps } from '../../ui/accessibility';
+import { hudStyles } from '../../ui/hudStyles';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { COLORS } from '../../ui/theme';
+
+/** Far enough to look over the shoulder. */
+const MAX_LOOK_YAW_RAD = 2.6;
+const YAW_RAD_PER_POINT = 0.011;
+const ACCESSIBILITY_STEP_RAD = Math.PI / 4;
+
+interface LookAreaProps {
+  readonly rect: ScreenRect;
+  readonly yawStore: StoreApi<number>;
+}
+
+/** Dragging turns the driver's head, which stays turned; a tap faces forward again. */
+export function LookArea({ rect, yawStore }: LookAreaProps): ReactElement {
+  const { t } = useTranslation();
+  const isTurned = useStore(yawStore, (yawRad) => yawRad !== 0);
+  const turnHead = (changeRad: number): void =>
+    yawStore.setState((yawRad) => clamp(yawRad + changeRad, -MAX_LOOK_YAW_RAD, MAX_LOOK_YAW_RAD));
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .onChange(({ changeX }) => turnHead(changeX * YAW_RAD_PER_POINT)),
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart(() => yawStore.setState(0)),
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        testID="look-area"
+        {...createAdjustableProps(t('view.lookAround'), (direction) =>
+          turnHead(-direction * ACCESSIBILITY_STEP_RAD),
+        )}
+        style={[styles.area, rect]}
+      >
+        {isTurned && (
+          <Row gap={6} style={[hudStyles.panel, styles.hint]}>
+            <Icon glyph={EyeIcon} color={COLORS.hudLabel} size={16} />
+            <Text preset="caption">{t('view.faceForward')}</Text>
+          </Row>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', alignItems: 'center', paddingTop: 64 },
+  hint: { paddingHorizontal: 10, paddingVertical: 5 },
+});
