@@ -1,0 +1,112 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import type { ViewLayout } from '../../components/drivingView/DrivingView';
+import { REAR_MIRROR_SIZE } from '../../components/drivingView/mirrorRects';
+import type { Size } from '../../ui/layout';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
+
+export const HUD_GAP = 8;
+export const INSTRUMENTS_HEIGHT = 60;
+export const GUIDANCE_HEIGHT = 56;
+export const STEERING_GAUGE_HEIGHT = 38;
+const LANDSCAPE_INSTRUMENTS_WIDTH = 286;
+/** The target sign and the three round buttons. */
+const LANDSCAPE_TOOLBAR_WIDTH = 256;
+
+export interface DriveLayout extends ViewLayout {
+  readonly isLandscape: boolean;
+  /** The distance from the HUD to the edges of the screen. */
+  readonly padding: {
+    readonly paddingTop: number;
+    readonly paddingBottom: number;
+    readonly paddingHorizontal: number;
+  };
+  readonly instrumentsWidth: number;
+  readonly wheelSize: number;
+  readonly brakeWidth: number;
+  readonly acceleratorWidth: number;
+}
+
+export function computeDriveLayout(size: Size, insets: EdgeInsets): DriveLayout {
+  return size.width > size.height
+    ? computeLandscapeLayout(size, insets)
+    : computePortraitLayout(size, insets);
+}
+
+function computePortraitLayout({ width, height }: Size, insets: EdgeInsets): DriveLayout {
+  const scale = Math.min(width / 390, 1.25);
+  const margin = width > 500 ? 28 : 12;
+  const padding = {
+    paddingTop: insets.top + 10,
+    paddingBottom: Math.max(insets.bottom + 4, 16),
+    paddingHorizontal: margin,
+  };
+  const wheelSize = Math.round(168 * scale);
+  const top = padding.paddingTop + INSTRUMENTS_HEIGHT + GUIDANCE_HEIGHT + 2 * HUD_GAP;
+  const bottom = height - padding.paddingBottom - wheelSize - STEERING_GAUGE_HEIGHT - 2 * HUD_GAP;
+  return {
+    isLandscape: false,
+    padding,
+    instrumentsWidth: Math.min(width - 2 * margin - MIN_TOUCH_SIZE - HUD_GAP, 400),
+    wheelSize,
+    brakeWidth: Math.round(96 * scale),
+    acceleratorWidth: Math.round(64 * scale),
+    freeArea: { left: 0, top, width, height: bottom - top },
+    mirrorAnchors: {
+      rear: { centerX: width / 2, top: top + 4 },
+      doors: {
+        left: margin,
+        right: width - margin,
+        bottom: bottom - 4,
+        maxHeight: bottom - top - REAR_MIRROR_SIZE.height - 2 * HUD_GAP,
+      },
+    },
+  };
+}
+
+function computeLandscapeLayout({ width, height }: Size, insets: EdgeInsets): DriveLayout {
+  const scale = Math.min(height / 390, 1.3);
+  const margin = Math.max(insets.left, insets.right, 12) + 8;
+  const padding = {
+    paddingTop: insets.top + 10,
+    paddingBottom: Math.max(insets.bottom, 16),
+    paddingHorizontal: margin,
+  };
+  const wheelSize = Math.round(156 * scale);
+  const instrumentsWidth = Math.min(
+    LANDSCAPE_INSTRUMENTS_WIDTH,
+    width - 2 * margin - LANDSCAPE_TOOLBAR_WIDTH - HUD_GAP,
+  );
+  const top = padding.paddingTop + INSTRUMENTS_HEIGHT + HUD_GAP;
+  const left = margin + wheelSize + 2 * HUD_GAP;
+  const controlsTop = height - padding.paddingBottom - wheelSize - HUD_GAP;
+
+  const gapLeft = margin + instrumentsWidth;
+  const gapRight = width - margin - LANDSCAPE_TOOLBAR_WIDTH;
+  const fitsRearMirror = gapRight - gapLeft >= REAR_MIRROR_SIZE.width + 2 * HUD_GAP;
+  return {
+    isLandscape: true,
+    padding,
+    instrumentsWidth,
+    wheelSize,
+    brakeWidth: Math.round(96 * scale),
+    acceleratorWidth: Math.round(64 * scale),
+    freeArea: {
+      left,
+      top,
+      width: width - 2 * left,
+      height: height - top - padding.paddingBottom - GUIDANCE_HEIGHT,
+    },
+    mirrorAnchors: {
+      rear: fitsRearMirror
+        ? { centerX: (gapLeft + gapRight) / 2, top: padding.paddingTop + 4 }
+        : { centerX: width / 2, top: top + 4 },
+      doors: {
+        left: margin,
+        right: width - margin,
+        bottom: controlsTop,
+        maxHeight: controlsTop - top,
+      },
+    },
+  };
+}

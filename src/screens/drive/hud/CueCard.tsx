@@ -1,0 +1,134 @@
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import RouteIcon from 'lucide-react-native/icons/route';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DEG_PER_QUARTER_TURN } from '../../../components/formatting';
+import { useFormatters } from '../../../components/useFormatters';
+import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../../core/vehicle/steering';
+import type { CueAction } from '../../../guidance/cues/cue';
+import { useRunActor } from '../../../state/run/useRun';
+import { Icon, PlateBadge } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { TapButton } from '../../../ui/TapButton';
+import { Text } from '../../../ui/Text';
+import { COLORS, FLOATING_SHADOW, MIN_TOUCH_SIZE, PLATE_COLORS, RADII } from '../../../ui/theme';
+import { GUIDANCE_HEIGHT } from '../driveLayout';
+import { useHud } from '../useDriveSession';
+
+/** A wheel within this angle of the mark counts as on it. */
+const MARK_TOLERANCE_DEG = 35;
+
+/** The present instruction of the step cues or of a recovery path. */
+export function CueCard({ leading }: { leading?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const runActor = useRunActor();
+  const action = useHud(({ cue }) => cue?.action ?? 'go');
+
+  if (action === 'offPath') {
+    return (
+      <TapButton
+        testID="recovery-button"
+        label={`${t('cues.offPath')}. ${t('pause.recovery.title')}`}
+        onPress={() => runActor.send({ type: 'REQUEST_RECOVERY' })}
+        style={[styles.card, styles.urgentCard]}
+      >
+        <PlateBadge icon={RouteIcon} color="blue" size={MIN_TOUCH_SIZE} />
+        <View style={styles.text}>
+          <Text preset="small" color={COLORS.neutral900}>
+            {t('cues.offPath')}
+          </Text>
+          <Text preset="bodyBold" color={COLORS.neutral900}>
+            {t('pause.recovery.title')}
+          </Text>
+        </View>
+        <Icon glyph={ChevronRightIcon} color={COLORS.neutral900} />
+      </TapButton>
+    );
+  }
+
+  return (
+    <View style={[styles.card, action === 'stop' && styles.urgentCard]}>
+      {leading}
+      <View style={styles.text}>
+        <Row style={styles.captions}>
+          <StepCaption />
+          <RemainingCaption />
+        </Row>
+        <Instruction action={action} />
+      </View>
+    </View>
+  );
+}
+
+function StepCaption(): ReactElement {
+  const { t } = useTranslation();
+  const stepIndex = useHud(({ cue }) => cue?.stepIndex ?? 0);
+  const stepCount = useHud(({ cue }) => cue?.stepCount ?? 0);
+  return (
+    <Text preset="small" color={PLATE_COLORS.blue.edge}>
+      {t('cues.step', { step: stepIndex + 1, total: stepCount })}
+    </Text>
+  );
+}
+
+function RemainingCaption(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const target = useHud(({ cue }) => cue?.target ?? 'goal');
+  const remainingM = useHud(({ cue }) => Math.round(cue?.remainingM ?? 0));
+  if (remainingM === 0) return null;
+  return (
+    <Text preset="small" color={COLORS.neutral900}>
+      {t(`cues.targets.${target}`, { distance: formatDistance(remainingM) })}
+    </Text>
+  );
+}
+
+function Instruction({ action }: { action: Exclude<CueAction, 'offPath'> }): ReactElement {
+  const { t } = useTranslation();
+  const { formatSteering } = useFormatters();
+  const gear = useHud(({ cue }) => cue?.gear ?? 'D');
+  const pendingMarkDeg = useHud(({ cue, state }) => {
+    if (cue === null) return null;
+    const isOffMark =
+      Math.abs(cue.steeringMarkDeg - state.vehicle.steeringWheelAngleDeg) > MARK_TOLERANCE_DEG;
+    const isRolling = cue.action === 'go' || cue.action === 'slow';
+    return cue.action === 'steer' || (isRolling && isOffMark) ? cue.steeringMarkDeg : null;
+  });
+
+  function describeMark(markDeg: number): string {
+    if (markDeg === 0) return t('cues.straighten');
+    const side = t(markDeg > 0 ? 'sides.left' : 'sides.right');
+    if (Math.abs(markDeg) < DEG_PER_QUARTER_TURN) return t('cues.steerSlightly', { side });
+    if (Math.abs(markDeg) < MAX_STEERING_WHEEL_ANGLE_DEG)
+      return t('cues.steerTo', { position: formatSteering(markDeg) });
+    return t('cues.fullLock', { side });
+  }
+
+  const actionKey = action === 'go' && gear === 'R' ? 'reverse' : action;
+  return (
+    <Text testID="cue-instruction" aria-live="polite" preset="bodyBold" color={COLORS.neutral900}>
+      {pendingMarkDeg === null
+        ? t(`cues.actions.${actionKey}`, { gear })
+        : describeMark(pendingMarkDeg)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: GUIDANCE_HEIGHT,
+    padding: 6,
+    borderRadius: RADII.button,
+    backgroundColor: COLORS.white,
+    boxShadow: FLOATING_SHADOW,
+  },
+  urgentCard: { backgroundColor: COLORS.yellow },
+  text: { flex: 1, paddingHorizontal: 8 },
+  captions: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+});

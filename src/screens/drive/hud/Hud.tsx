@@ -1,0 +1,126 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { REAR_MIRROR_SIZE } from '../../../components/drivingView/mirrorRects';
+import { useSetting } from '../../../state/useSetting';
+import { layout } from '../../../ui/layout';
+import { SceneOverlay } from '../../../ui/SceneOverlay';
+import { DriveControls } from '../controls/DriveControls';
+import { GUIDANCE_HEIGHT, HUD_GAP, type DriveLayout } from '../driveLayout';
+import { useHud } from '../useDriveSession';
+import { CueCard } from './CueCard';
+import { HudButtons } from './HudButtons';
+import { Instruments } from './Instruments';
+import { Notice } from './Notice';
+import { StatusChips } from './StatusChips';
+import { SteeringGauge } from './SteeringGauge';
+import { TargetSign } from './TargetSign';
+
+interface HudProps {
+  readonly driveLayout: DriveLayout;
+  /** Hides the HUD from screen readers while a sheet or Result is over it. */
+  readonly isCovered: boolean;
+}
+
+export const Hud = memo(function Hud({ driveLayout, isCovered }: HudProps): ReactElement {
+  return (
+    <SceneOverlay aria-hidden={isCovered} style={[styles.hud, driveLayout.padding]}>
+      {driveLayout.isLandscape ? (
+        <LandscapeHud driveLayout={driveLayout} />
+      ) : (
+        <PortraitHud driveLayout={driveLayout} />
+      )}
+    </SceneOverlay>
+  );
+});
+
+function PortraitHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElement {
+  const isCockpit = useSetting('cameraMode') === 'cockpit';
+  const flexDirection = useSetting('leftHanded') ? 'row-reverse' : 'row';
+  const hasCue = useHud(({ cue }) => cue !== null);
+  return (
+    <>
+      <View style={styles.topRow}>
+        <View style={[styles.column, { width: driveLayout.instrumentsWidth }]}>
+          <Instruments />
+          <View
+            style={[
+              styles.row,
+              isCockpit && { minHeight: GUIDANCE_HEIGHT + REAR_MIRROR_SIZE.height + 2 * HUD_GAP },
+            ]}
+          >
+            {hasCue ? <CueCard leading={<TargetSign />} /> : <TargetSign />}
+          </View>
+          <StatusChips />
+        </View>
+        <View style={styles.column}>
+          <HudButtons />
+        </View>
+      </View>
+      <View style={styles.column}>
+        <View style={[styles.gaugeRow, { flexDirection }]}>
+          <View style={[layout.centered, { width: driveLayout.wheelSize }]}>
+            <SteeringGauge />
+          </View>
+          <Notice />
+        </View>
+        <DriveControls driveLayout={driveLayout} />
+      </View>
+    </>
+  );
+}
+
+function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElement {
+  const flexDirection = useSetting('leftHanded') ? 'row-reverse' : 'row';
+  const hasCue = useHud(({ cue }) => cue !== null);
+  return (
+    <>
+      <View style={styles.column}>
+        <View style={styles.topRow}>
+          <View style={{ width: driveLayout.instrumentsWidth }}>
+            <Instruments />
+          </View>
+          <View style={styles.toolbar}>
+            <HudButtons />
+            <TargetSign />
+          </View>
+        </View>
+        <View style={[styles.topRow, { marginHorizontal: driveLayout.wheelSize - HUD_GAP }]}>
+          <StatusChips />
+          <Notice />
+        </View>
+      </View>
+      <DriveControls driveLayout={driveLayout}>
+        <View style={[layout.fill, styles.gaugeRow, styles.wrappingRow, { flexDirection }]}>
+          <SteeringGauge />
+          {hasCue && (
+            <View style={styles.landscapeCue}>
+              <CueCard />
+            </View>
+          )}
+        </View>
+      </DriveControls>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hud: { justifyContent: 'space-between' },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  column: { gap: HUD_GAP, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
+  toolbar: { flexDirection: 'row-reverse', gap: HUD_GAP },
+  gaugeRow: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: HUD_GAP,
+    pointerEvents: 'box-none',
+  },
+  wrappingRow: { flexWrap: 'wrap' },
+  landscapeCue: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 220, maxWidth: 340 },
+});

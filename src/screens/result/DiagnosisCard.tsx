@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CoachCard } from '../../components/CoachCard';
+import { useAdvice } from '../../components/useAdvice';
+import type { Diagnosis } from '../../core/attempt/diagnosis';
+
+export function DiagnosisCard({ diagnosis }: { diagnosis: Diagnosis }): ReactElement {
+  const { t } = useTranslation();
+  const advice = useAdvice(diagnosis);
+  const { contact } = diagnosis;
+  const fault = t(`faults.${diagnosis.fault}.name`);
+  const finding =
+    contact === null
+      ? t('coach.finding', { fault })
+      : t('coach.contactFinding', {
+          fault,
+          bodyPart: t(`bodyParts.${contact.bodyPart}.inSentence`),
+          obstacle: t(`obstacles.${contact.obstacleKind}.inSentence`),
+        });
+  return <CoachCard finding={finding} advice={advice} />;
+}
