@@ -1,0 +1,42 @@
+import type { DrivePath } from '../src/core/path/drivePath';
+import { MAX_FRAME_DELTA_SEC } from '../src/core/simulation/runLoop';
+import { loadCourse } from '../src/courses/catalog';
+import { createPathFollower } from '../src/guidance/follower/pathFollower';
+import { loadCourseContext, type RunConditions } from '../src/state/courseContext';
+import { createRun, createRunResult, type RunResult } from '../src/state/run/run';
+
+export interface SampleRunOptions extends RunConditions {
+  /** Added to the length of the segment before the first turn; a negative value turns early. */
+  readonly turnInOffsetM?: number;
+  readonly speedFactor?: number;
+}
+
+/** Returns the course's reference path with the deviations of `options`. */
+export function createSamplePath({
+  courseId,
+  trafficSide,
+  turnInOffsetM = 0,
+  speedFactor = 1,
+}: SampleRunOptions): DrivePath {
+  const { referencePath } = loadCourse(courseId, trafficSide);
+  if (referencePath === null) throw new RangeError(`Course "${courseId}" has no referencePath`);
+  const firstTurnIndex = referencePath.segments.findIndex(
+    (segment) => segment.steeringWheelAngleDeg !== 0,
+  );
+  const segments = referencePath.segments.map((segment, index) => ({
+    ...segment,
+    lengthM:
+      segment.lengthM +
+      (index === firstTurnIndex - 1 ? Math.sign(segment.lengthM) * turnInOffsetM : 0),
+    speedKmh: segment.speedKmh * speedFactor,
+  }));
+  return { ...referencePath, segments };
+}
+
+/** Drives a sample path in the real simulation, so that its score and diagnosis are real too. */
+export function driveSampleRun(options: SampleRunOptions, generateId: () => string): RunResult {
+  const run = createRun(loadCourseContext(options), null);
+  const driver = createPathFollower(createSamplePath(options), run.context.course.lights);
+  while (run.loop.getState().outcome === null) run.loop.advanceFrame(MAX_FRAME_DELTA_SEC, driver);
+  return createRunResult(run, { isCockpitOnly: true, generateId });
+}
