@@ -20,6 +20,7 @@ function createScreenProject(platform) {
     testMatch: ['**/*.test.tsx'],
     // The chart's timers crash Jest after teardown.
     fakeTimers: { enableGlobally: true },
+    clearMocks: true,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
     transform: createTransform(platform),

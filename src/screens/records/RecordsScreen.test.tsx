@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createFakeServices,
+  launchApp,
+  pressControl,
+  pressTwice,
+  renderApp,
+} from '../../../test/renderApp';
+
+test('the recurring fault is named', async () => {
+  await launchApp('history', 'records');
+
+  expect(screen.getByText('You turned early in 3 of your last 5 runs.')).toBeOnTheScreen();
+});
+
+test('the filter selects another course', async () => {
+  await launchApp('history', 'records');
+
+  await pressControl('Course: S-Curve');
+  await pressControl('First Driving Lesson', 'radio');
+
+  expect(screen.getAllByTestId('attempt-row')).toHaveLength(3);
+});
+
+test('clearing a course needs a confirmation', async () => {
+  await launchApp('history', 'records');
+
+  await pressControl('Clear all for this course');
+  await pressControl('Cancel');
+
+  expect(screen.getByText('6 runs')).toBeOnTheScreen();
+});
+
+test('a cleared course shows its empty state', async () => {
+  await launchApp('history', 'records');
+
+  await pressControl('Clear all for this course');
+  await pressControl('Clear all');
+
+  expect(screen.getByText('No runs of this course on Hard yet.')).toBeOnTheScreen();
+});
+
+test('a double tap on Delete, reached by the accessibility action, deletes one attempt', async () => {
+  await launchApp('history', 'records');
+  fireEvent(screen.getAllByTestId('attempt-row')[0], 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+
+  await pressTwice('Delete run');
+
+  expect(screen.getByText('5 runs')).toBeOnTheScreen();
+});
+
+test('a failed deletion is reported', async () => {
+  const { connection } = await launchApp('history', 'records');
+  connection.failStatements(/DELETE/);
+
+  await pressControl('Clear all for this course');
+  await pressControl('Clear all');
+
+  expect(screen.getByText('That couldn’t be deleted')).toBeOnTheScreen();
+});
+
+test('a row says when its replay is no longer kept', async () => {
+  const services = await createFakeServices('history');
+  await services.connection.executeSql('DELETE FROM replays');
+  await renderApp(services, 'records');
+
+  fireEvent.press(screen.getAllByTestId('attempt-row')[0]);
+
+  expect(screen.getByText('This replay is no longer kept')).toBeOnTheScreen();
+});
