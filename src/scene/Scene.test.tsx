@@ -2,11 +2,11 @@ import { Canvas } from '@react-three/fiber/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { createFrame, createOptions, LANDSCAPE, PORTRAIT } from '../../test/sceneFixtures';
 import { loadCourse } from '../courses/catalog';
 import type { ViewSize } from './camera/viewpoint';
 import { Scene } from './Scene';
 import type { SceneProps } from './sceneProps';
-import { createFrame, createOptions, LANDSCAPE, PORTRAIT } from './testing/sceneFixtures';
 
 function setAppState(status: AppStateStatus): void {
   AppState.currentState = status;

@@ -1,14 +1,5 @@
 import { Mesh, Vector3, type Camera, type Scene } from 'three';
 
-import { toWorldPoint, type LocalPoint, type Pose } from '../core/geometry/pose';
-import { getEndTimeSec, sampleRecording } from '../core/replay/recording';
-import { createSimulationContext } from '../core/simulation/simulationState';
-import { BODY_CORNERS } from '../core/vehicle/dimensions';
-import type { VehicleState } from '../core/vehicle/vehicleState';
-import { COURSE_CATALOG, loadCourse } from '../courses/catalog';
-import { recordDemonstration } from '../guidance/demonstration';
-import type { SceneRenderer } from './rendering/SceneRenderer';
-import { createSceneGraph, type SceneGraph, type SceneOptions } from './sceneGraph';
 import {
   countDrawnIndices,
   createFrame,
@@ -19,7 +10,17 @@ import {
   listDrawnMeshes,
   PORTRAIT,
   projectPoint,
-} from './testing/sceneFixtures';
+} from '../../test/sceneFixtures';
+import type { Course } from '../core/course/course';
+import { toWorldPoint, type LocalPoint, type Pose } from '../core/geometry/pose';
+import { createRunLoop } from '../core/simulation/runLoop';
+import { createSimulationContext } from '../core/simulation/simulationState';
+import { BODY_CORNERS } from '../core/vehicle/dimensions';
+import type { VehicleState } from '../core/vehicle/vehicleState';
+import { COURSE_CATALOG, loadCourse } from '../courses/catalog';
+import { createDemonstrationDriver } from '../guidance/demonstration';
+import type { SceneRenderer } from './rendering/SceneRenderer';
+import { createSceneGraph, type SceneGraph, type SceneOptions } from './sceneGraph';
 
 const FRAME_DURATION_SEC = 1 / 30;
 /** The body's corners with a margin that holds the nearest curb. */
@@ -27,6 +28,17 @@ const FRAMED_POINTS = BODY_CORNERS.map(({ forwardM, leftM }) => ({
   forwardM,
   leftM: leftM + Math.sign(leftM) * 0.5,
 }));
+
+function listDemonstrationVehicles(course: Course): VehicleState[] {
+  const runLoop = createRunLoop(createSimulationContext(course, 'easy'));
+  const driver = createDemonstrationDriver(course);
+  const vehicles: VehicleState[] = [];
+  while (runLoop.getState().outcome === null) {
+    runLoop.advanceFrame(FRAME_DURATION_SEC, driver);
+    vehicles.push(runLoop.getInterpolatedVehicle());
+  }
+  return vehicles;
+}
 
 function toVector(pose: Pose, localPoint: LocalPoint, heightM = 0): Vector3 {
   const { x, z } = toWorldPoint(pose, localPoint);
@@ -70,7 +82,7 @@ describe.each(COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive))(
   'the demonstration of $id',
   ({ id }) => {
     const course = loadCourse(id, 'right');
-    const { recording } = recordDemonstration(createSimulationContext(course, 'easy'));
+    const vehicles = listDemonstrationVehicles(course);
     const landscapeGraph = createSceneGraph(course, LANDSCAPE.viewSize);
 
     /** Plays the demonstration, and calls `checkFrame` in about `sampleCount` of its frames. */
@@ -80,12 +92,10 @@ describe.each(COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive))(
       sampleCount: number,
       checkFrame: (vehicle: VehicleState) => void,
     ) {
-      const frameCount = getEndTimeSec(recording) / FRAME_DURATION_SEC;
-      for (let index = 0; index < frameCount; index++) {
-        const vehicle = sampleRecording(recording, index * FRAME_DURATION_SEC);
+      vehicles.forEach((vehicle, index) => {
         graph.showFrame(createFrame({ vehicle }), options, FRAME_DURATION_SEC);
-        if (index % Math.ceil(frameCount / sampleCount) === 0) checkFrame(vehicle);
-      }
+        if (index % Math.ceil(vehicles.length / sampleCount) === 0) checkFrame(vehicle);
+      });
     }
 
     test.each([

@@ -44,10 +44,10 @@ export function addWheel(
   };
   const face = builder.withTransform({ rotation: [0, Math.PI / 2, 0] });
 
-  face.addDisc([0, 0, 0.04], 0.31, '#101319', { segmentCount: 8 });
+  face.addDisc([0, 0, 0.088], 0.28, '#101319', { segmentCount: 8 });
   if (hasSmallParts) {
     face.addDisc([0, 0, -0.1], WHEEL_RADIUS_M, '#101319', { rotation: [0, Math.PI, 0] });
-    face.addDisc([0, 0, 0.06], 0.15, '#4A515D');
+    face.addDisc([0, 0, 0.092], 0.15, '#4A515D');
   }
   addLathe(hasSmallParts ? TIRE_PROFILE : SIMPLE_TIRE_PROFILE, '#23262D');
   addLathe(RIM_PROFILE, ALLOY_COLOR, FINISH.satin);

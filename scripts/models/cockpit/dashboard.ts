@@ -62,7 +62,7 @@ function addVent(builder: ModelBuilder): void {
   builder.addPanel([0.008, 0, 0.008], [0.022, 0.008], COLORS.chrome);
 }
 
-/** The display shows a map without lettering, because the cockpit is reflected for a driver on the right. */
+/** The map has no lettering, because the cabin is reflected for a driver on the right. */
 function addCenterDisplay(builder: ModelBuilder): void {
   builder.addSuperellipsoid([0, 0, 0], [0.264, 0.144, 0.02], '#0D1017', {
     roundness: 0.18,

@@ -1,9 +1,9 @@
+import { createVehicle, LANDSCAPE } from '../../../test/sceneFixtures';
 import { listBoxCorners } from '../../core/geometry/box';
 import { listEdges } from '../../core/geometry/point';
 import { advancePose } from '../../core/geometry/pose';
 import { CAMERA_MODES, type CameraMode } from '../../core/settings/cameraMode';
 import { ORIGIN } from '../rendering/meshes';
-import { createVehicle, LANDSCAPE } from '../testing/sceneFixtures';
 import { CLEAR_ZONE_M, createRoadMap } from '../world/roadMap';
 import type { CameraInput } from './cameraInput';
 import { createCameraRig } from './cameraRig';

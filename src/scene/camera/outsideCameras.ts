@@ -1,7 +1,6 @@
 import { advancePose, type Pose } from '../../core/geometry/pose';
 import { lerp } from '../../core/geometry/scalar';
 import { RAD_PER_DEG } from '../../core/units';
-import { BODY_CENTER_FORWARD_M } from '../../core/vehicle/dimensions';
 import type { ScreenRect } from '../sceneProps';
 import { CLEAR_ZONE_M, type RoadMap } from '../world/roadMap';
 import type { FollowVehicle } from './cameraInput';
@@ -18,6 +17,9 @@ interface Orbit {
 }
 
 const CHASE_DISTANCE_M = 13;
+const CHASE_SPAN_M = 9;
+/** The distance of the target ahead of the rear axle, by gear. */
+const CHASE_LEAD_M = { D: 4.2, R: 0.3 };
 const CHASE_PITCH_RAD = {
   portrait: 28 * RAD_PER_DEG,
   landscape: 21 * RAD_PER_DEG,
@@ -27,6 +29,9 @@ const CHASE_PITCH_RAD = {
 const CHASE_HEADING_DECAY_M = 1.5;
 const GEAR_DECAY_SEC = 0.4;
 const PITCH_DECAY_SEC = 0.25;
+
+const TOP_DOWN_ORBIT = { pitchRad: 76 * RAD_PER_DEG, distanceM: 34, spanM: 12.5 };
+const TOP_DOWN_LEAD_M = { D: 3.1, R: -0.1 };
 const TOP_DOWN_HEADING_DECAY_M = 2.5;
 
 /**
@@ -62,7 +67,8 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
       smoothingSec,
       GEAR_DECAY_SEC,
     );
-    const target = { ...advancePose(vehicle.pose, lerp(4.2, 0.3, reverseRatio), 0), heading };
+    const leadM = lerp(CHASE_LEAD_M.D, CHASE_LEAD_M.R, reverseRatio);
+    const target = { ...advancePose(vehicle.pose, leadM, 0), heading };
     const forwardPitchRad =
       CHASE_PITCH_RAD[viewSize.width > viewSize.height ? 'landscape' : 'portrait'];
     const minPitchRad = lerp(forwardPitchRad, CHASE_PITCH_RAD.reverse, reverseRatio);
@@ -72,7 +78,9 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
       smoothingSec,
       PITCH_DECAY_SEC,
     );
-    return toViewpoint({ target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM: 9 }, freeArea);
+    // The car looks longer from a raised camera, so the view widens with the extra pitch.
+    const spanM = CHASE_SPAN_M * (1 + Math.max(pitchRad - minPitchRad, 0) / 2);
+    return toViewpoint({ target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM }, freeArea);
   };
 }
 
@@ -91,12 +99,9 @@ export function createTopDownCamera(): FollowVehicle {
       Math.max(smoothingM, 0),
       TOP_DOWN_HEADING_DECAY_M,
     );
-    leadM = smoothValue(leadM, vehicle.gear === 'R' ? -1.5 : 1.8, smoothingSec, GEAR_DECAY_SEC);
-    const target = { ...advancePose(vehicle.pose, BODY_CENTER_FORWARD_M + leadM, 0), heading };
-    return toViewpoint(
-      { target, pitchRad: 76 * RAD_PER_DEG, distanceM: 34, spanM: 12.5 },
-      freeArea,
-    );
+    leadM = smoothValue(leadM, TOP_DOWN_LEAD_M[vehicle.gear], smoothingSec, GEAR_DECAY_SEC);
+    const target = { ...advancePose(vehicle.pose, leadM, 0), heading };
+    return toViewpoint({ ...TOP_DOWN_ORBIT, target }, freeArea);
   };
 }
 

@@ -1,11 +1,5 @@
 import { Box3, PerspectiveCamera, Vector3 } from 'three';
 
-import type { TrafficSide } from '../../core/course/course';
-import { FRONT_BUMPER_FORWARD_M } from '../../core/vehicle/dimensions';
-import { createCockpitCamera } from '../camera/cockpitCamera';
-import { applyViewpoint } from '../camera/viewpoint';
-import { createMaterials } from '../rendering/materials';
-import type { SceneFrame } from '../sceneProps';
 import {
   createFrame,
   createProximity,
@@ -13,7 +7,13 @@ import {
   isPointHidden,
   LANDSCAPE,
   listDrawnPoints,
-} from '../testing/sceneFixtures';
+} from '../../../test/sceneFixtures';
+import type { TrafficSide } from '../../core/course/course';
+import { FRONT_BUMPER_FORWARD_M } from '../../core/vehicle/dimensions';
+import { createCockpitCamera } from '../camera/cockpitCamera';
+import { applyViewpoint } from '../camera/viewpoint';
+import { createMaterials } from '../rendering/materials';
+import type { SceneFrame } from '../sceneProps';
 import { createCockpit } from './cockpit';
 
 function createCockpitView(trafficSide: TrafficSide, overrides?: Partial<SceneFrame>) {

@@ -1,9 +1,9 @@
 import { Box3, Vector3 } from 'three';
 
+import { createVehicle, listDrawnPoints } from '../../../test/sceneFixtures';
 import { BODY_CORNERS } from '../../core/vehicle/dimensions';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import { createMaterials } from '../rendering/materials';
-import { createVehicle, listDrawnPoints } from '../testing/sceneFixtures';
 import { WHEEL_RADIUS_M } from './carLayout';
 import { createPlayerCar } from './playerCar';
 

@@ -1,5 +1,5 @@
+import { createVehicle } from '../../../test/sceneFixtures';
 import { ORIGIN } from '../rendering/meshes';
-import { createVehicle } from '../testing/sceneFixtures';
 import { measureMotion } from './vehicleMotion';
 
 function measureStep(speedMps: number, distanceM: number) {

@@ -16,6 +16,8 @@ const ARCS: readonly Ring[] = [0.14, 0.34, 0.54].map((innerRadiusM) => ({
   alpha: 1,
   halfAngleRad: 0.95,
 }));
+/** On the ground, a warning at a front corner would be drawn over the roof. */
+const BONNET_HEIGHT_M = 0.75;
 const NEAR_TINT = toTint(PALETTE.contact);
 const FAR_TINT = toTint(PALETTE.warning);
 
@@ -39,6 +41,7 @@ export function createClearanceWarning(materials: Materials): Guide {
         ...toWorldPoint(pose, warning),
         heading: pose.heading + warning.bearingRad,
       });
+      root.position.y = BONNET_HEIGHT_M;
       getDecalTint(materials.clearanceWarning)
         .lerpVectors(NEAR_TINT, FAR_TINT, MathUtils.smoothstep(rangeRatio, 0.25, 0.6))
         .setW(1 - MathUtils.smoothstep(rangeRatio, 0.75, 1));

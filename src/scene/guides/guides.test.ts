@@ -1,11 +1,5 @@
 import { Box3, Triangle, Vector3 } from 'three';
 
-import { REPLAY_HZ, toReplayFrameValues, type Recording } from '../../core/replay/recording';
-import type { CurbHitEvent } from '../../core/simulation/runEvent';
-import { WHEELBASE_M } from '../../core/vehicle/dimensions';
-import { createMaterials, type Materials } from '../rendering/materials';
-import { ORIGIN } from '../rendering/meshes';
-import type { SceneFrame } from '../sceneProps';
 import {
   createFrame,
   createOptions,
@@ -13,7 +7,13 @@ import {
   createVehicle,
   listDrawnMeshes,
   listDrawnPoints,
-} from '../testing/sceneFixtures';
+} from '../../../test/sceneFixtures';
+import { REPLAY_HZ, toReplayFrameValues, type Recording } from '../../core/replay/recording';
+import type { CurbHitEvent } from '../../core/simulation/runEvent';
+import { WHEELBASE_M } from '../../core/vehicle/dimensions';
+import { createMaterials, type Materials } from '../rendering/materials';
+import { ORIGIN } from '../rendering/meshes';
+import type { SceneFrame } from '../sceneProps';
 import { createClearanceWarning } from './clearanceWarning';
 import { createContactMarks } from './contactMarks';
 import { createDrivenPaths } from './drivenPaths';
@@ -163,7 +163,7 @@ describe('contact marks', () => {
 test('points the clearance warning from the body toward the obstacle', () => {
   const { bounds } = drawGuide(createClearanceWarning, [{ proximity: createProximity(2, -1.05) }]);
 
-  expect(bounds.getCenter(new Vector3()).distanceTo(new Vector3(2, 0, 1.2))).toBeLessThan(0.05);
+  expect(bounds.getCenter(new Vector3()).distanceTo(new Vector3(2, 0.75, 1.2))).toBeLessThan(0.05);
 });
 
 test('puts the rear axle of the ghost car on its pose', () => {

@@ -1,8 +1,8 @@
 import { Vector3 } from 'three';
 
+import { createVehicle, projectPoint } from '../../../test/sceneFixtures';
 import type { TrafficSide } from '../../core/course/course';
 import type { MirrorId } from '../sceneProps';
-import { createVehicle, projectPoint } from '../testing/sceneFixtures';
 import { createMirrorCamera } from './mirrorCamera';
 
 const SIZE = { width: 126, height: 84 };

@@ -168,7 +168,10 @@ export const GROUND_SHADER: ShaderSource = {
   `,
 };
 
-/** Shadows and guides: each vertex is projected along the sun direction onto the ground. */
+/**
+ * Shadows and guides: each vertex is projected along the sun direction onto the ground. With
+ * `coversCar`, an outside camera draws it at its own height and in front of the car.
+ */
 export const DECAL_SHADER: ShaderSource = {
   vertexShader: /* glsl */ `
     ${LIGHTING}
@@ -180,10 +183,12 @@ export const DECAL_SHADER: ShaderSource = {
 
     void main() {
       vec3 worldPoint = (modelMatrix * vec4(position, 1.0)).xyz;
-      worldPoint -= SUN_DIRECTION * (worldPoint.y / SUN_DIRECTION.y);
+      bool isRaised = coversCar && cameraPosition.y > 3.0;
+      if (!coversCar) worldPoint.xz -= SUN_DIRECTION.xz * (worldPoint.y / SUN_DIRECTION.y);
+      if (!isRaised) worldPoint.y = 0.0;
       vColor = color * tint;
-      // Moving toward the camera keeps the image, and draws it over a curb or over the car.
-      float coverHeight = coversCar && cameraPosition.y > 3.0 ? 1.7 : 0.17;
+      // Moving toward the camera keeps the image, and draws it over the car or over a curb.
+      float coverHeight = isRaised ? 1.7 : 0.17;
       gl_Position = projectPoint(mix(worldPoint, cameraPosition, coverHeight / cameraPosition.y));
     }
   `,

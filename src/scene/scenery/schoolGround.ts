@@ -42,6 +42,7 @@ function addSchool(plan: SitePlan): Pose | undefined {
     );
   if (pose === undefined) return undefined;
 
+  plan.reserveGround(getLotPose(pose, -8, 0), 3.2);
   for (const side of [-1, 1]) {
     plan.addProp('hedge', getLotPose(pose, -5.6, side * 5.6));
     plan.addProp('hedge', getLotPose(pose, -5.6, side * 10));

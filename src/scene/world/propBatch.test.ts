@@ -1,9 +1,9 @@
 import { Frustum, Matrix4 } from 'three';
 
+import { listDrawnPoints } from '../../../test/sceneFixtures';
 import type { Placement } from '../models/props';
 import { createMaterials } from '../rendering/materials';
 import { ORIGIN } from '../rendering/meshes';
-import { listDrawnPoints } from '../testing/sceneFixtures';
 import { createPropBatch } from './propBatch';
 
 const CONES = [60, 0, 90, 30].map((x): Placement => ({

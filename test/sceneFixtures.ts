@@ -1,11 +1,11 @@
 import { Mesh, Raycaster, Vector3, type Camera, type Object3D } from 'three';
 
-import { createVehicleState, type VehicleState } from '../../core/vehicle/vehicleState';
-import type { ViewSize } from '../camera/viewpoint';
-import { MATERIAL_NAMES } from '../rendering/materials';
-import { ORIGIN } from '../rendering/meshes';
-import type { SceneOptions } from '../sceneGraph';
-import type { SceneFrame } from '../sceneProps';
+import { createVehicleState, type VehicleState } from '../src/core/vehicle/vehicleState';
+import type { ViewSize } from '../src/scene/camera/viewpoint';
+import { MATERIAL_NAMES } from '../src/scene/rendering/materials';
+import { ORIGIN } from '../src/scene/rendering/meshes';
+import type { SceneOptions } from '../src/scene/sceneGraph';
+import type { SceneFrame } from '../src/scene/sceneProps';
 
 export const PORTRAIT = {
   viewSize: { width: 390, height: 844 },
