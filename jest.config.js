@@ -21,6 +21,8 @@ function createScreenProject(platform) {
     // The chart's timers crash Jest after teardown.
     fakeTimers: { enableGlobally: true },
     clearMocks: true,
+    // Metro takes this component's source. Its compiled form has lost its worklets.
+    moduleNameMapper: { '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable' },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
     transform: createTransform(platform),

@@ -31,17 +31,21 @@ export async function measureBox(locator: Locator) {
   return { ...box, centerX: box.x + box.width / 2, centerY: box.y + box.height / 2 };
 }
 
-const DRAG_TOUCH_ID = 9;
+const FREE_TOUCH_ID = 9;
 
 /** Drags one finger from the center of `locator` by `deltaX` points. */
 export async function dragHorizontally(touchscreen: Touchscreen, locator: Locator, deltaX: number) {
   const { centerX, centerY } = await measureBox(locator);
   for (let step = 0; step <= 8; step += 1)
-    await touchscreen.setTouch(DRAG_TOUCH_ID, centerX + (deltaX * step) / 8, centerY);
-  await touchscreen.endTouch(DRAG_TOUCH_ID);
+    await touchscreen.setTouch(FREE_TOUCH_ID, centerX + (deltaX * step) / 8, centerY);
+  // Lifting a moving finger starts a fling, and Chromium discards the tap that follows one.
+  await locator.page().waitForTimeout(150);
+  await touchscreen.endTouch(FREE_TOUCH_ID);
 }
 
 /** Taps `locator` and leaves the other fingers where they are. */
-export function tapWithFreeFinger(touchscreen: Touchscreen, locator: Locator) {
-  return dragHorizontally(touchscreen, locator, 0);
+export async function tapWithFreeFinger(touchscreen: Touchscreen, locator: Locator) {
+  const { centerX, centerY } = await measureBox(locator);
+  await touchscreen.setTouch(FREE_TOUCH_ID, centerX, centerY);
+  await touchscreen.endTouch(FREE_TOUCH_ID);
 }
