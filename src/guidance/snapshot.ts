@@ -13,11 +13,14 @@ import { findFrameIndex, getFrameTimeSec, sampleTrace } from './trace';
 import { restoreRouteProgress } from './restoreRouteProgress';
 
 const DEFAULT_LEAD_IN_M = 3;
-/** These faults need more room: to move the car sideways, or to gain speed and then brake. */
+/** These faults need more room: to move sideways, to start a manoeuvre again, or to gain speed. */
 const LEAD_IN_M: Partial<Record<Fault, number>> = {
   startedClose: 9,
   startedFar: 9,
   startedWide: 9,
+  counterSteeredEarly: 7,
+  counterSteeredLate: 7,
+  oppositeLock: 7,
   cutCorner: 9,
   ranWide: 7,
   frontSwungOut: 9,

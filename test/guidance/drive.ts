@@ -11,6 +11,7 @@ import {
 } from '../../src/core/simulation/simulationState';
 import type { Driver } from '../../src/core/simulation/stepSimulation';
 import { COURSE_CATALOG, loadCourse } from '../../src/courses/catalog';
+import { createPathFollower } from '../../src/guidance/follower/pathFollower';
 
 /** Longer than any wait at a light. */
 const STANDSTILL_TIMEOUT_SEC = 15;
@@ -59,6 +60,19 @@ export function driveRun(
     state = runLoop.getState();
   }
   return { finalState: state, getRecording: runLoop.getRecording };
+}
+
+/**
+ * Drives from the spawn up to the first contact, and ignores the lights. `script` lists moves as
+ * `lengthM@steeringWheelAngleDeg`, with an optional `@speedKmh`: for example `5.8@0@6 -2@540`.
+ */
+export function driveScript(context: SimulationContext, script: string): Run {
+  const segments = script.split(' ').map((move) => {
+    const [lengthM, steeringWheelAngleDeg, speedKmh = 2.5] = move.split('@').map(Number);
+    return { lengthM, steeringWheelAngleDeg, speedKmh, stepIndex: 0 };
+  });
+  const driver = createPathFollower({ start: context.course.spawn, segments }, []);
+  return driveRun(context, driver, { shouldStop: hasContact });
 }
 
 export function hasContact(state: SimulationState): boolean {

@@ -4,16 +4,26 @@ import type { SimulationContext, SimulationState } from '../../src/core/simulati
 import { INITIAL_DETECTORS } from '../../src/core/simulation/detectEvents';
 import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
 import type { Gear } from '../../src/core/vehicle/vehicleState';
+import { recordDemonstration } from '../../src/guidance/demonstration';
 import { createPathFollower } from '../../src/guidance/follower/pathFollower';
 import { createSnapshot, extendTimeLimit } from '../../src/guidance/snapshot';
-import { driveRun, hasContact, isCleanCompletion } from './drive';
+import { driveRun, hasContact, isCleanCompletion, runGenerator } from './drive';
 import type { Random } from './random';
 
 /**
- * Returns a standing car after one to three random moves from a random moment of `demonstration`.
- * A move has any gear and steering, and ends after 1 to 6 m or at a contact.
+ * Returns standing cars, each after one to five random moves from a random moment of the
+ * demonstration. A move has any gear and steering, and ends after 1 to 8 m or at a contact.
  */
-export function sampleStrayState(
+export function sampleStrayStates(
+  context: SimulationContext,
+  count: number,
+  random: Random,
+): SimulationState[] {
+  const { recording } = runGenerator(recordDemonstration(context));
+  return Array.from({ length: count }, () => sampleStrayState(context, recording, random));
+}
+
+function sampleStrayState(
   context: SimulationContext,
   demonstration: Recording,
   random: Random,
@@ -23,7 +33,7 @@ export function sampleStrayState(
     demonstration,
     random.sampleUniform(0, getEndTimeSec(demonstration)),
   );
-  for (let moveCount = random.pickItem([1, 2, 3]); moveCount > 0; moveCount -= 1) {
+  for (let moveCount = random.pickItem([1, 2, 3, 4, 5]); moveCount > 0; moveCount -= 1) {
     const gear = random.pickItem<Gear>(['D', 'R']);
     const input = {
       steeringWheelAngleDeg: random.sampleUniform(-540, 540),
@@ -31,7 +41,7 @@ export function sampleStrayState(
       brake: 0,
       gear,
     };
-    const endOdometerM = state.odometerM + random.sampleUniform(1, 6);
+    const endOdometerM = state.odometerM + random.sampleUniform(1, 8);
     const { finalState } = driveRun(context, () => input, {
       initialState: state,
       shouldStop: (current) => hasContact(current) || current.odometerM >= endOdometerM,

@@ -15,7 +15,7 @@ export type CueAction =
   | 'waitAtLight'
   /** The car stands in the goal: keep still until the run completes. */
   | 'waitInGoal'
-  /** Steering alone cannot bring the car back to the path: stop, and offer a recovery path. */
+  /** The car touches something or cannot steer back to the path: stop; offer a recovery path. */
   | 'offPath';
 
 /** What happens when `remainingM` reaches 0. */

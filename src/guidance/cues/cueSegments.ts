@@ -6,6 +6,7 @@ import {
   type PositionedSegment,
 } from '../../core/path/drivePath';
 import type { ObstacleIndex } from '../../core/simulation/obstacleIndex';
+import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../core/vehicle/steering';
 import { measurePathError } from '../follower/pathError';
 import type { CueAction, CueTarget } from './cue';
 
@@ -75,7 +76,8 @@ function selectEntryPace(segments: readonly MeasuredSegment[], steeringChangeDeg
   const [segment] = segments;
   if (steeringChangeDeg < LARGE_STEERING_CHANGE_DEG) return segment.isNarrow ? 'slow' : 'go';
   const isShort = Math.abs(segment.lengthM) < SHORT_SEGMENT_M;
-  return isShort || leadsIntoNarrowTurn(segments) ? 'stop' : 'slow';
+  const crossesCenter = steeringChangeDeg > MAX_STEERING_WHEEL_ANGLE_DEG;
+  return isShort || crossesCenter || leadsIntoNarrowTurn(segments) ? 'stop' : 'slow';
 }
 
 function leadsIntoNarrowTurn(segments: readonly MeasuredSegment[]): boolean {

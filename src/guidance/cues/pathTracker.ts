@@ -1,6 +1,7 @@
 import type { Pose } from '../../core/geometry/pose';
 import { CONTACT_CLEARANCE_M } from '../../core/simulation/moveVehicle';
 import type { ObstacleIndex } from '../../core/simulation/obstacleIndex';
+import { countEvents } from '../../core/simulation/runEvent';
 import type { SimulationState } from '../../core/simulation/simulationState';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import { locateOnPath } from '../follower/locateOnPath';
@@ -17,8 +18,9 @@ const BACKTRACK_HYSTERESIS_M = 0.6;
 /** The car is off the path above the first mismatch, and on it again below the second. */
 const OFF_PATH_MISMATCH_M = 2;
 const ON_PATH_MISMATCH_M = 1.5;
-/** The car is off the path when following it makes contact within this distance. */
-const CONTACT_LOOKAHEAD_M = 1;
+/** It is also off the path when a contact lies within the first distance, until the second is clear. */
+const OFF_PATH_LOOKAHEAD_M = 1;
+const ON_PATH_LOOKAHEAD_M = 3;
 const PATH_CHECK_INTERVAL_M = 0.25;
 
 export interface PathPosition {
@@ -40,11 +42,12 @@ export function createPathTracker(
     const segment = segments[index];
     const { mismatchM } = locateOnPath([segment], { pose, gear: segment.gear });
     if (mismatchM > (isOffPath ? ON_PATH_MISMATCH_M : OFF_PATH_MISMATCH_M)) return false;
-    const lookaheadM = CONTACT_LOOKAHEAD_M * (isOffPath ? 3 : 1);
+    const lookaheadM = isOffPath ? ON_PATH_LOOKAHEAD_M : OFF_PATH_LOOKAHEAD_M;
     return !predictsContact(obstacleIndex, segments.slice(index), pose, lookaheadM);
   }
 
-  return ({ vehicle, odometerM }) => {
+  return (state) => {
+    const { vehicle, odometerM } = state;
     if (!isOffPath) segmentIndex = updateSegmentIndex(segments, segmentIndex, vehicle);
     if (odometerM - checkedOdometerM >= PATH_CHECK_INTERVAL_M) {
       checkedOdometerM = odometerM;
@@ -52,8 +55,13 @@ export function createPathTracker(
       isOffPath = !canFollowFrom(index, vehicle.pose);
       if (!isOffPath) segmentIndex = index;
     }
-    return { segmentIndex, isOffPath };
+    return { segmentIndex, isOffPath: isOffPath || isInNewContact(state) };
   };
+}
+
+/** The contact that a recovery path starts from is not among the events of its run. */
+function isInNewContact({ detectors, events }: SimulationState): boolean {
+  return !detectors.curbHit.hasSeparated && countEvents(events, 'curbHit') > 0;
 }
 
 function updateSegmentIndex(
@@ -73,6 +81,8 @@ function hasFinishedSegment(segment: CueSegment, vehicle: VehicleState): boolean
   if (segment.targetPace !== 'stop') {
     return remainingM <= computeSteeringLeadM(vehicle.speedMps, segment.steeringChangeDeg);
   }
+  // A short move of a recovery path can start within the tolerances of its end.
+  if (remainingM > Math.abs(segment.lengthM) / 2) return false;
   if (vehicle.speedMps === 0 && remainingM <= ARRIVAL_TOLERANCE_M) return true;
   return segment.target === 'gearChange'
     ? vehicle.gear !== segment.gear && remainingM <= STOP_SKIP_DISTANCE_M

@@ -12,12 +12,14 @@ import {
 } from '../../core/vehicle/dimensions';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
-import { createGeneralAdvice, findMethodFault, type Advice } from './methodFault';
-import { findStoppingFault } from './stoppingFault';
 import type { Trace } from '../trace';
+import { createGeneralAdvice, type Advice } from './advice';
+import { findMethodFault } from './methodFault';
+import { findStoppingFault } from './stoppingFault';
 
 const TURNING_ANGLE_DEG = 135;
 const STEEP_ANGLE_RAD = 10 * RAD_PER_DEG;
+const HEAD_ON_ANGLE_RAD = 45 * RAD_PER_DEG;
 
 /** Returns the advice for the contact that ends `trace`. `route` is `null` in a free drive. */
 export function findContactFault(
@@ -56,18 +58,19 @@ function classifyContact(
   if (isTurning(vehicle) && !isInner) return 'ranWide';
   if (forwardM < (WHEELBASE_M + FRONT_BUMPER_FORWARD_M) / 2)
     return isTurning(vehicle) ? 'cutCorner' : 'drifted';
-  return hit.bodyPart === 'front' || isSteep(obstacleIndex, vehicle) ? 'steepApproach' : 'drifted';
+  const angleRad = measureContactAngleRad(obstacleIndex, vehicle);
+  if (hit.bodyPart === 'front' || angleRad > HEAD_ON_ANGLE_RAD) return 'steepApproach';
+  if (isTurning(vehicle)) return 'unwoundLate';
+  return angleRad > STEEP_ANGLE_RAD ? 'steepApproach' : 'drifted';
 }
 
 function isTurning(vehicle: VehicleState): boolean {
   return Math.abs(vehicle.steeringWheelAngleDeg) >= TURNING_ANGLE_DEG;
 }
 
-function isSteep(obstacleIndex: ObstacleIndex, { pose }: VehicleState): boolean {
+/** Returns the angle between the car and the edge that it touches, from 0 to π/2. */
+function measureContactAngleRad(obstacleIndex: ObstacleIndex, { pose }: VehicleState): number {
   const edge = obstacleIndex.findProximity(pose, PROXIMITY_RANGE_M)?.segment;
-  if (edge === undefined) return false;
-  return (
-    Math.abs(Math.sin(measureHeading(edge.start, edge.end) - pose.heading)) >
-    Math.sin(STEEP_ANGLE_RAD)
-  );
+  if (edge === undefined) return 0;
+  return Math.asin(Math.abs(Math.sin(measureHeading(edge.start, edge.end) - pose.heading)));
 }

@@ -12,8 +12,8 @@ import type { SimulationContext } from '../../core/simulation/simulationState';
 import { KMH_PER_MPS } from '../../core/units';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import type { Move } from '../follower/predictMoves';
-import { createShiftTransform, predictFinish, shiftPose } from './counterfactualMotion';
 import { findFrameIndex } from '../trace';
+import { createShiftTransform, predictFinish, shiftPose } from './counterfactualMotion';
 
 const FINISHING_SPEED_MPS = 3 / KMH_PER_MPS;
 

@@ -1,11 +1,17 @@
 import type { Counterfactual, Fault } from '../../core/attempt/diagnosis';
-import { advancePose, toLocalPoint } from '../../core/geometry/pose';
+import {
+  advancePose,
+  toLocalPoint,
+  toWorldPoint,
+  type LocalPoint,
+  type Pose,
+} from '../../core/geometry/pose';
 import { wrapAngle } from '../../core/geometry/scalar';
 import type { PositionedSegment } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
+import type { TraceSample } from '../trace';
 import type { DrivenManoeuvre } from './drivenManoeuvre';
 import type { DrivenTurn } from './drivenTurns';
-import type { TraceSample } from '../trace';
 
 /** The smallest deviations that a learner can act on. They make the kinds comparable. */
 const DISTANCE_UNIT_M = 0.2;
@@ -34,7 +40,7 @@ export function measureDeviations(
   { turns, isUTurn }: DrivenManoeuvre,
 ): Deviation[] {
   return [
-    measureTurnIn(segments, turns[0]),
+    measureTurnIn(segments[turns[0].segmentIndex], turns[0]),
     measureStartOffset(segments[turns[0].segmentIndex], turns[0], isUTurn),
     ...turns.flatMap((turn) => [
       measureLock(segments[turn.segmentIndex], turn),
@@ -63,13 +69,10 @@ export function createTimingDeviation(
   };
 }
 
-function measureTurnIn(segments: readonly PositionedSegment[], turn: DrivenTurn): Deviation {
-  const { lengthM } = segments[turn.segmentIndex];
-  const lateM = turn.turnInPoint.forwardM * Math.sign(lengthM);
-  return createTimingDeviation(['turnedEarly', 'turnedLate'], lateM, turn.start, {
-    lengthM,
-    curvaturePerM: 0,
-  });
+function measureTurnIn(segment: PositionedSegment, turn: DrivenTurn): Deviation {
+  const { forwardM } = turn.turnInPoint;
+  const fault = forwardM * segment.lengthM < 0 ? 'turnedEarly' : 'turnedLate';
+  return createOffsetDeviation(fault, { forwardM, leftM: 0 }, turn.start, segment);
 }
 
 function measureStartOffset(
@@ -81,11 +84,27 @@ function measureStartOffset(
   const isInside = leftM * segment.curvaturePerM > 0;
   if (isUTurn && !isInside) return null;
   const insideFault = isUTurn ? 'startedWide' : 'startedClose';
+  const fault = isInside ? insideFault : 'startedFar';
+  return createOffsetDeviation(fault, { forwardM: 0, leftM }, turn.start, segment);
+}
+
+/** `offset` is relative to the start of `segment`, from whose heading that of `cause` can differ. */
+function createOffsetDeviation(
+  fault: Fault,
+  offset: LocalPoint,
+  cause: TraceSample,
+  segment: PositionedSegment,
+): Deviation {
+  const { pose } = cause.vehicle;
+  const correctedPoint = toWorldPoint(
+    { ...pose, heading: segment.start.heading },
+    { forwardM: roundCorrection(-offset.forwardM), leftM: roundCorrection(-offset.leftM) },
+  );
   return {
-    fault: isInside ? insideFault : 'startedFar',
-    size: Math.abs(leftM) / DISTANCE_UNIT_M,
-    cause: turn.start,
-    remedy: { shift: { forwardM: 0, leftM: roundCorrection(-leftM), curvaturePerM: 0 } },
+    fault,
+    size: Math.hypot(offset.forwardM, offset.leftM) / DISTANCE_UNIT_M,
+    cause,
+    remedy: { shift: { ...toLocalPoint(pose, correctedPoint), curvaturePerM: 0 } },
   };
 }
 
@@ -111,7 +130,8 @@ function measureTurnEnd(
   const isInterrupted = turn.end.odometerM === 0 && lateM < 0;
   if (isInterrupted || turn.lockDeg * segment.steeringWheelAngleDeg < 0) return null;
 
-  if (next === undefined ? lateM > 0 : next.gear !== segment.gear) {
+  const isStoppingError = next === undefined ? lateM > 0 : next.gear !== segment.gear;
+  if (isStoppingError) {
     return createTimingDeviation(['changedGearEarly', 'stoppedLate'], lateM, turn.end, segment);
   }
   if (next !== undefined && next.curvaturePerM !== 0) {
@@ -122,21 +142,25 @@ function measureTurnEnd(
       segment,
     );
   }
-  // Steering back toward the path makes up for an earlier deviation, so it ranks below any other.
-  const exitPose = advancePose(
-    turn.end.vehicle.pose,
-    -headingErrorRad / segment.curvaturePerM,
-    segment.curvaturePerM,
-  );
-  const towardPathM =
-    -toLocalPoint(segment.end, exitPose).leftM * Math.sign(headingErrorRad * segment.lengthM);
-  const maxSize = towardPathM > 2 * DISTANCE_UNIT_M ? 1 : Infinity;
+  // A reaction to an earlier deviation ranks below any other.
+  const maxSize = isSteeringBackToPath(segment, turn.end.vehicle.pose) ? 1 : Infinity;
   return {
     fault: lateM < 0 ? 'unwoundEarly' : 'unwoundLate',
     size: Math.min(Math.abs(headingErrorRad) / HEADING_UNIT_RAD, maxSize),
     cause: turn.start,
     remedy: { turn: segment },
   };
+}
+
+/** Tells whether a turn that ends at `pose` had run off the path and now points back to it. */
+function isSteeringBackToPath(
+  { end, lengthM, curvaturePerM }: PositionedSegment,
+  pose: Pose,
+): boolean {
+  const headingErrorRad = wrapAngle(pose.heading - end.heading);
+  const parallelPose = advancePose(pose, -headingErrorRad / curvaturePerM, curvaturePerM);
+  const leftwardSign = Math.sign(headingErrorRad * lengthM);
+  return -toLocalPoint(end, parallelPose).leftM * leftwardSign > 2 * DISTANCE_UNIT_M;
 }
 
 /** Measures the straight between two turns of a manoeuvre, if it has one. */
@@ -148,12 +172,18 @@ function measureLink(
   const link = segments[turn.segmentIndex - 1];
   if (link.curvaturePerM !== 0) return null;
   const lateM = turn.start.odometerM - previousTurn.end.odometerM - Math.abs(link.lengthM);
+  const isInterrupted = turn.start.odometerM === 0 && lateM < 0;
+  if (isInterrupted) return null;
   return createTimingDeviation(
     ['counterSteeredEarly', 'counterSteeredLate'],
     lateM,
     turn.start,
     link,
   );
+}
+
+export function measureCorrectionM({ forwardM, leftM }: Shift): number {
+  return roundCorrection(Math.hypot(forwardM, leftM));
 }
 
 function roundCorrection(distanceM: number): number {

@@ -4,11 +4,12 @@ import type { RunSummary } from '../../core/scoring/runSummary';
 import type { SimulationContext } from '../../core/simulation/simulationState';
 import { restoreRouteProgress } from '../restoreRouteProgress';
 import { createRoute } from '../route';
+import { sampleTrace } from '../trace';
+import { createGeneralAdvice, type Advice } from './advice';
 import { findContactFault } from './contactFault';
 import { findLostPointsFault } from './lostPointsFault';
-import { createGeneralAdvice, findMethodFault, type Advice } from './methodFault';
+import { findMethodFault } from './methodFault';
 import { findMissedGoalFault } from './missedGoalFault';
-import { sampleTrace } from '../trace';
 
 /** Covers the longest manoeuvre with its approach. */
 const TRACE_LENGTH_M = 35;

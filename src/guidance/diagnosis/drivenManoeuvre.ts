@@ -1,13 +1,13 @@
 import { measureDistanceM } from '../../core/geometry/point';
 import type { PositionedSegment } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
-import { findDrivenTurn, type DrivenTurn } from './drivenTurns';
 import type { Trace } from '../trace';
+import { findDrivenTurn, MATCH_DISTANCE_M, type DrivenTurn } from './drivenTurns';
 
 /** Turns with a shorter straight between them are one manoeuvre: it leaves no room to correct. */
 const MAX_LINK_LENGTH_M = 2.5;
 /** A manoeuvre that ended longer ago than this explains no failure. */
-const MAX_CAUSE_DISTANCE_M = 5;
+const MAX_CAUSE_DISTANCE_M = 8;
 const MIN_U_TURN_RAD = 150 * RAD_PER_DEG;
 
 export interface DrivenManoeuvre {
@@ -35,7 +35,17 @@ export function listRecentManoeuvres(
       };
     })
     .filter(({ turns }) => turns.some(({ end }) => end.odometerM >= -MAX_CAUSE_DISTANCE_M))
+    .filter((manoeuvre) => isAttemptAtMethod(segments, manoeuvre))
     .reverse();
+}
+
+/** Only a U-turn works wherever along the road it starts. */
+function isAttemptAtMethod(
+  segments: readonly PositionedSegment[],
+  { turns: [turn], isUTurn }: DrivenManoeuvre,
+): boolean {
+  const earlyM = -turn.turnInPoint.forwardM * Math.sign(segments[turn.segmentIndex].lengthM);
+  return isUTurn || earlyM <= MATCH_DISTANCE_M;
 }
 
 /** Returns the segment indexes of the turns of each manoeuvre. */

@@ -2,6 +2,7 @@ import { advancePose, toLocalPoint, type LocalPoint } from '../../core/geometry/
 import { wrapAngle } from '../../core/geometry/scalar';
 import type { PositionedSegment } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
+import { BODY_LENGTH_M } from '../../core/vehicle/dimensions';
 import { computeCurvaturePerM } from '../../core/vehicle/steering';
 import type { Trace, TraceSample } from '../trace';
 
@@ -12,7 +13,7 @@ const LOCK_QUANTILE = 0.75;
 const HELD_LOCK_RATIO = 0.9;
 const MIN_TURN_LENGTH_M = 0.8;
 /** A turn that starts further than this from a reference turn is no attempt at it. */
-const MATCH_DISTANCE_M = 2.5;
+export const MATCH_DISTANCE_M = 2.5;
 const MATCH_HEADING_RAD = 25 * RAD_PER_DEG;
 const APPROACH_HEADING_RAD = 5 * RAD_PER_DEG;
 
@@ -77,12 +78,18 @@ function findStartingTurn(trace: Trace, segment: PositionedSegment): TurnMeasure
 
   const isTurning = steeringWheelAngleDeg / lockDeg >= TURNING_RATIO;
   if (!isNearStart(segment, end, isTurning ? MATCH_HEADING_RAD : APPROACH_HEADING_RAD)) return null;
-  const turnInPoint = isTurning
-    ? computeTurnInPoint(segment, end, lockDeg)
-    : toLocalPoint(segment.start, pose);
-  const startIndex =
-    trace.findLastIndex(({ vehicle }) => vehicle.steeringWheelAngleDeg / lockDeg < 0.5) + 1;
-  return { start: trace.at(startIndex) ?? end, end, lockDeg, turnInPoint };
+  if (isTurning) {
+    const startIndex =
+      trace.findLastIndex(({ vehicle }) => vehicle.steeringWheelAngleDeg / lockDeg < 0.5) + 1;
+    const turnInPoint = computeTurnInPoint(segment, end, lockDeg);
+    return { start: trace.at(startIndex) ?? end, end, lockDeg, turnInPoint };
+  }
+
+  // A learner who has not steered yet cannot be early.
+  const { forwardM, leftM } = toLocalPoint(segment.start, pose);
+  const lateM = forwardM * Math.sign(segment.lengthM);
+  if (lateM < -BODY_LENGTH_M) return null;
+  return { start: end, end, lockDeg, turnInPoint: { forwardM: lateM > 0 ? forwardM : 0, leftM } };
 }
 
 function computeTurnInPoint(

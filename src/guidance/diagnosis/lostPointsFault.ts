@@ -4,7 +4,7 @@ import type { RunSummary } from '../../core/scoring/runSummary';
 import { computeScore, MAX_SUB_SCORE } from '../../core/scoring/score';
 import type { SimulationContext } from '../../core/simulation/simulationState';
 import { listExtraCorrections } from '../corrections';
-import { createGeneralAdvice, type Advice } from './methodFault';
+import { createGeneralAdvice, type Advice } from './advice';
 
 /**
  * Returns the advice for the habit that cost the most points, or `null` when none did. A free drive

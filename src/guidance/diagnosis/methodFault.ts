@@ -1,35 +1,18 @@
-import type { Counterfactual, Diagnosis, Fault } from '../../core/attempt/diagnosis';
+import type { Counterfactual, Fault } from '../../core/attempt/diagnosis';
+import { BODY_LENGTH_M } from '../../core/vehicle/dimensions';
 import { getSpeedKmh } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
+import { findSampleBefore, type Trace } from '../trace';
+import { createAdvice, createGeneralAdvice, type Advice } from './advice';
 import { measureDeviations, type Deviation } from './deviations';
 import { listRecentManoeuvres, type DrivenManoeuvre } from './drivenManoeuvre';
-import { findSampleBefore, type Trace } from '../trace';
 import { canFinish, relievesContact, verifyAdvice } from './verifyAdvice';
 
 /** At this multiple of a turn's speed, late steering comes from the speed. */
 const OVERSPEED_FACTOR = 2;
 const MIN_OVERSPEED_KMH = 6;
+const LARGE_DEVIATION_SIZE = 3;
 const LATE_STEERING_FAULTS: readonly Fault[] = ['turnedLate', 'insufficientLock', 'unwoundLate'];
-
-export type Advice = Omit<Diagnosis, 'contact'>;
-
-export function createGeneralAdvice(fault: Fault, causeTimeSec: number | null): Advice {
-  return { fault, correctionM: null, causeTimeSec };
-}
-
-/** The advice states a distance only if a counterfactual run confirms it. */
-export function createAdvice(
-  { fault, cause, remedy }: Deviation,
-  counterfactual: Counterfactual | null,
-): Advice {
-  if (counterfactual === null) return createGeneralAdvice(fault, cause.timeSec);
-  // If the failure came before the steering, how late the learner would have steered is unknown.
-  const isUnknown =
-    cause.odometerM === 0 && (fault === 'turnedLate' || fault === 'counterSteeredLate');
-  const correctionM =
-    'shift' in remedy && !isUnknown ? Math.abs(remedy.shift.forwardM + remedy.shift.leftM) : null;
-  return { fault, correctionM, causeTimeSec: cause.timeSec, counterfactual };
-}
 
 /**
  * Returns the advice for the largest deviation from the method that bears on the failure at the end
@@ -40,6 +23,7 @@ export function findMethodFault(route: Route, trace: Trace, endsInContact: boole
     measureDeviations(route.segments, manoeuvre).map((deviation) => ({ manoeuvre, deviation })),
   );
   for (const { manoeuvre, deviation } of candidates) {
+    if (isHarmless(route, manoeuvre, deviation)) continue;
     const counterfactual = findCounterfactual(route, trace, manoeuvre, deviation);
     if (counterfactual === null && !(endsInContact && relievesContact(route, trace, deviation)))
       continue;
@@ -51,6 +35,14 @@ export function findMethodFault(route: Route, trace: Trace, endsInContact: boole
   return null;
 }
 
+/** A small deviation that left the manoeuvre intact is not the cause of a failure well after it. */
+function isHarmless(route: Route, { turns }: DrivenManoeuvre, { size }: Deviation): boolean {
+  const { end } = turns[turns.length - 1];
+  return (
+    size < LARGE_DEVIATION_SIZE && end.odometerM < -BODY_LENGTH_M && canFinish(route, end.vehicle)
+  );
+}
+
 function findCounterfactual(
   route: Route,
   trace: Trace,
@@ -58,13 +50,12 @@ function findCounterfactual(
   deviation: Deviation,
 ): Counterfactual | null {
   if ('turn' in deviation.remedy) return verifyAdvice(route, trace, deviation, deviation.cause);
-  const counterfactual = verifyAdvice(route, trace, deviation, trace[trace.length - 1]);
-  if (counterfactual !== null) return counterfactual;
-
-  // Steering after the manoeuvre can be a reaction to the deviation, which the advice makes needless.
   const { end } = turns[turns.length - 1];
-  const wasAlreadyLost = end.odometerM < 0 && !canFinish(route, end.vehicle);
-  return wasAlreadyLost ? verifyAdvice(route, trace, deviation, end) : null;
+  // Steering after the manoeuvre can be a reaction to the deviation, which the advice makes needless.
+  return (
+    verifyAdvice(route, trace, deviation, trace[trace.length - 1]) ??
+    verifyAdvice(route, trace, deviation, end)
+  );
 }
 
 function isCausedBySpeed(

@@ -7,9 +7,10 @@ import type { RouteProgress } from '../../core/simulation/routeProgress';
 import { locateOnPath } from '../follower/locateOnPath';
 import { listSideCurbs } from '../parkingQuality';
 import type { Route } from '../route';
-import { createGeneralAdvice, findMethodFault, type Advice } from './methodFault';
-import { findStoppingFault } from './stoppingFault';
 import type { Trace } from '../trace';
+import { createGeneralAdvice, type Advice } from './advice';
+import { findMethodFault } from './methodFault';
+import { findStoppingFault } from './stoppingFault';
 
 const ON_ROUTE_MISMATCH_M = 3;
 
@@ -18,7 +19,7 @@ export function findMissedGoalFault(route: Route, trace: Trace, progress: RouteP
   const { vehicle, timeSec } = trace[trace.length - 1];
   const violation = findGoalViolation(route.course, route.goal, progress, vehicle.pose);
   if (violation === null) return createGeneralAdvice('tooSlow', null);
-  if (violation.kind === 'reverseEntry')
+  if (route.goal.kind === 'reversePark' && progress.goalEntryGear === 'D')
     return createGeneralAdvice('enteredForward', trace[0].timeSec);
 
   const lastSegment = route.segments[route.segments.length - 1];

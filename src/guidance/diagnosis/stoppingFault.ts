@@ -1,9 +1,9 @@
 import { locateOnPath } from '../follower/locateOnPath';
 import { measurePathError } from '../follower/pathError';
 import type { Route } from '../route';
-import { createTimingDeviation } from './deviations';
-import { createAdvice, type Advice } from './methodFault';
 import type { Trace } from '../trace';
+import { createAdvice, type Advice } from './advice';
+import { createTimingDeviation } from './deviations';
 import { verifyAdvice } from './verifyAdvice';
 
 const MAX_STOPPING_ERROR_M = 5;

@@ -6,9 +6,9 @@ import { findPoseViolation } from '../../core/simulation/goal';
 import { CONTACT_CLEARANCE_M } from '../../core/simulation/moveVehicle';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
+import { findSampleBefore, type Trace, type TraceSample } from '../trace';
 import { createShiftTransform, NO_SHIFT, predictFinish } from './counterfactualMotion';
 import type { Deviation } from './deviations';
-import { findSampleBefore, type Trace, type TraceSample } from '../trace';
 
 /** The counterfactual car moves sideways over this distance before the cause. */
 const LATERAL_SHIFT_LENGTH_M = 6;
@@ -37,7 +37,7 @@ export function verifyAdvice(
     return null;
 
   const shiftLengthM =
-    shift.leftM === 0
+    Math.abs(shift.forwardM) >= Math.abs(shift.leftM)
       ? FORWARD_SHIFT_LENGTH_FACTOR * Math.abs(shift.forwardM)
       : LATERAL_SHIFT_LENGTH_M;
   return {

@@ -1,9 +1,10 @@
 import type { PathSegment } from '../../core/path/drivePath';
 
 // Costs are in meters of the reference path. A planned meter costs more, so a path rejoins early.
-export const LENGTH_COST_PER_M = 1.4;
-const GEAR_CHANGE_COST = 5;
+export const LENGTH_COST_PER_M = 1.2;
+const GEAR_CHANGE_COST = 6;
 const STEERING_CHANGE_COST = 1;
+const STEERING_COST_PER_DEG = 1 / 270;
 
 /** A move at one steering wheel angle. An angle of 0 makes it a line. */
 export type Arc = Pick<PathSegment, 'lengthM' | 'steeringWheelAngleDeg'>;
@@ -12,7 +13,8 @@ export type Arc = Pick<PathSegment, 'lengthM' | 'steeringWheelAngleDeg'>;
 export function computeTransitionCost(previous: Arc | undefined, next: Arc | undefined): number {
   if (previous === undefined || next === undefined) return 0;
   if (previous.lengthM * next.lengthM < 0) return GEAR_CHANGE_COST;
-  return previous.steeringWheelAngleDeg === next.steeringWheelAngleDeg ? 0 : STEERING_CHANGE_COST;
+  const changeDeg = Math.abs(next.steeringWheelAngleDeg - previous.steeringWheelAngleDeg);
+  return changeDeg === 0 ? 0 : STEERING_CHANGE_COST + changeDeg * STEERING_COST_PER_DEG;
 }
 
 export function computeArcCost(previous: Arc | undefined, arc: Arc): number {

@@ -9,28 +9,31 @@ import {
 } from './arc';
 import { listConnections } from './connections';
 import type { SearchNode, SearchProblem, SearchTarget, Solution } from './searchProblem';
-import { sweepArc, type PlanningSpace } from './sweepArc';
+import { sweepArc, type Margin, type PlanningSpace } from './sweepArc';
 
-const CONNECTION_LOCKS_DEG = [540, 360, 180];
+const CONNECTION_LOCKS_DEG = [540, 360, 180, 90];
 const MAX_CONNECTION_DISTANCE_M = 20;
 /** A learner cannot drive a shorter move with any accuracy. */
 const MIN_MOVE_M = 0.4;
+const SHORT_MOVE_M = 1.5;
+const SHORT_MOVE_COST_PER_M = 3;
 const NEGLIGIBLE_LENGTH_M = 1e-6;
-const SWEEPS_PER_TARGET = 2;
+/** Only the cheapest connections are checked for clearance: one for each target, and these. */
+const EXTRA_SWEEP_COUNT = 6;
 
 /** Returns the cheapest clear path that connects `node` to one of `targets` for less than `maxCost`. */
 export function connectNode<Target extends SearchTarget>(
   { space, isAcceptable }: SearchProblem<Target>,
   node: SearchNode,
   targets: readonly Target[],
-  { marginM, maxCost }: { marginM: number; maxCost: number },
+  { margin, maxCost }: { margin: Margin; maxCost: number },
 ): Solution<Target> | null {
   const connections = targets
     .flatMap((target) => listCandidates(space, node, target, maxCost))
     .sort((first, second) => first.cost - second.cost)
-    .slice(0, SWEEPS_PER_TARGET * targets.length);
+    .slice(0, EXTRA_SWEEP_COUNT + targets.length);
   for (const connection of connections) {
-    if (!isClear(space, node, connection.arcs, marginM)) continue;
+    if (!isClear(space, node, connection.arcs, margin)) continue;
     const solution = { ...connection, arcs: mergeArcs([...node.arcs, ...connection.arcs]) };
     if (isAcceptable?.(solution) ?? true) return solution;
   }
@@ -74,9 +77,11 @@ function computeConnectionCost(
     const arc = arcs[index];
     const before = index === 0 ? previous : arcs[index - 1];
     const after = index === arcs.length - 1 ? next : arcs[index + 1];
-    if (Math.abs(arc.lengthM) < MIN_MOVE_M && !isSameMove(arc, before) && !isSameMove(arc, after))
-      return Infinity;
     cost += computeArcCost(before, arc);
+    const lengthM = Math.abs(arc.lengthM);
+    if (lengthM >= SHORT_MOVE_M || isSameMove(arc, before) || isSameMove(arc, after)) continue;
+    if (lengthM < MIN_MOVE_M) return Infinity;
+    cost += (SHORT_MOVE_M - lengthM) * SHORT_MOVE_COST_PER_M;
   }
   return cost;
 }
@@ -85,11 +90,11 @@ function isClear(
   space: PlanningSpace,
   node: SearchNode,
   arcs: readonly Arc[],
-  marginM: number,
+  margin: Margin,
 ): boolean {
   let { state } = node;
   for (const arc of arcs) {
-    const sweep = sweepArc(space, state, arc, marginM);
+    const sweep = sweepArc(space, state, arc, margin);
     if (sweep.lengthM !== arc.lengthM) return false;
     state = sweep;
   }

@@ -2,12 +2,13 @@ import { measureDistanceM } from '../../core/geometry/point';
 import type { Pose } from '../../core/geometry/pose';
 import { clamp } from '../../core/geometry/scalar';
 import { positionSegments, type DrivePath } from '../../core/path/drivePath';
+import { findGoalViolation } from '../../core/simulation/goal';
 import type { SimulationContext, SimulationState } from '../../core/simulation/simulationState';
 import { computeCurvaturePerM } from '../../core/vehicle/steering';
 import { createRoute, predictRouteProgress } from '../route';
 import { mergeArcs, type Arc } from './arc';
 import { createDetourField } from './detourField';
-import { listRejoinTargets, type RejoinTarget } from './rejoinTargets';
+import { findGoalTarget, listRejoinTargets, type RejoinTarget } from './rejoinTargets';
 import { searchPath } from './searchPath';
 import type { Solution } from './searchProblem';
 
@@ -39,11 +40,10 @@ export function* planRecoveryPath(
 
   function completesCourse(solution: Solution<RejoinTarget>): boolean {
     const path = createPath(start, solution);
-    if (path.segments.length === 0) return false;
-    return (
-      goal.kind !== 'reversePark' ||
-      predictRouteProgress(course, state.progress, positionSegments(path)).goalEntryGear === 'R'
-    );
+    const segments = positionSegments(path);
+    const progress = predictRouteProgress(course, state.progress, segments);
+    const end = segments.at(-1)?.end;
+    return end !== undefined && findGoalViolation(course, goal, progress, end) === null;
   }
 
   const solution = yield* searchPath({
@@ -55,6 +55,7 @@ export function* planRecoveryPath(
     start,
     targets,
     measureDetourM,
+    findTargetAt: (pose) => findGoalTarget(route, pose),
     isAcceptable: completesCourse,
   });
   return solution && createPath(start, solution);
@@ -62,18 +63,19 @@ export function* planRecoveryPath(
 
 /** Each planned arc is one step. The remaining steps of the reference path keep their grouping. */
 function createPath(start: Pose, { arcs, target }: Solution<RejoinTarget>): DrivePath {
-  const rejoinStepIndex = target.remainingArcs.at(0)?.stepIndex ?? 0;
+  // Negative indexes keep the planned steps apart from those of the reference path.
   const plannedSegments = arcs.map((arc, index) => ({
     ...arc,
     speedKmh: selectSpeedKmh(arc),
-    stepIndex: rejoinStepIndex - arcs.length + index,
+    stepIndex: index - arcs.length,
   }));
   const segments = mergeArcs([...plannedSegments, ...target.remainingArcs]);
+  const stepIndexes = [...new Set(segments.map(({ stepIndex }) => stepIndex))];
   return {
     start,
     segments: segments.map((segment) => ({
       ...segment,
-      stepIndex: segment.stepIndex - segments[0].stepIndex,
+      stepIndex: stepIndexes.indexOf(segment.stepIndex),
     })),
   };
 }

@@ -1,3 +1,4 @@
+import type { Goal } from '../../core/course/course';
 import { measureDistanceM } from '../../core/geometry/point';
 import { advancePose, type Pose } from '../../core/geometry/pose';
 import { sampleSegment, type PathSegment } from '../../core/path/drivePath';
@@ -12,9 +13,10 @@ import type { SearchTarget } from './searchProblem';
 const TARGET_SPACING_M = 1.5;
 /** The search gets the reference poses that are nearest to the car. */
 const MAX_TARGET_COUNT = 14;
-/** Other places to stop in the goal, ahead of the end of the reference path. */
+/** Stopping positions in the goal, as distances ahead of the end of the reference path. */
 const GOAL_OFFSETS_M = [0, 0.8, 1.6];
-const GOAL_MARGIN_M = 0.25;
+const GOAL_SIDE_MARGIN_M = 0.15;
+const GOAL_END_MARGIN_M = 0.4;
 const CHECKPOINT_MARGIN_M = 0.5;
 
 export interface RejoinTarget extends SearchTarget {
@@ -40,7 +42,22 @@ export function listRejoinTargets(
     .map(({ point }) => createRejoinTarget(route, point));
 }
 
-export function createRejoinTarget(
+/** Returns a target at `pose` if the car can end the run there with room for error. */
+export function findGoalTarget({ goal }: Route, pose: Pose): RejoinTarget | null {
+  return isWellInGoal(goal, pose) ? { pose, remainingArcs: [], remainingCost: 0 } : null;
+}
+
+function isWellInGoal(goal: Goal, pose: Pose): boolean {
+  const innerGoal = {
+    ...goal,
+    w: goal.w - 2 * GOAL_SIDE_MARGIN_M,
+    l: goal.l - 2 * GOAL_END_MARGIN_M,
+    toleranceDeg: goal.toleranceDeg / 2,
+  };
+  return findPoseViolation(innerGoal, pose) === null;
+}
+
+function createRejoinTarget(
   { segments }: Route,
   { pose, segmentIndex, remainingM }: ReferencePoint,
 ): RejoinTarget {
@@ -89,8 +106,7 @@ function listPathPoints({ segments }: Route): ReferencePoint[] {
 }
 
 function listGoalPoints({ segments, goal }: Route): ReferencePoint[] {
-  const innerGoal = { ...goal, l: goal.l - 2 * GOAL_MARGIN_M };
   return GOAL_OFFSETS_M.map((offsetM) => advancePose(segments[segments.length - 1].end, offsetM, 0))
-    .filter((pose) => findPoseViolation(innerGoal, pose) === null)
+    .filter((pose) => isWellInGoal(goal, pose))
     .map((pose) => ({ pose, segmentIndex: segments.length, remainingM: 0 }));
 }

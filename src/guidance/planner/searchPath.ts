@@ -6,10 +6,9 @@ import { MIN_TURNING_RADIUS_M } from '../../core/vehicle/steering';
 import { computeArcCost, isSameMove, type Arc } from './arc';
 import { connectNode } from './connectNode';
 import type { SearchNode, SearchProblem, SearchTarget, Solution } from './searchProblem';
-import { createSweepState, sweepArc, type PlanningSpace } from './sweepArc';
+import { createSweepState, sweepArc, type Margin, type PlanningSpace } from './sweepArc';
 
-interface SearchPass {
-  readonly marginM: number;
+interface SearchPass extends Margin {
   /** Length of a motion primitive. An obstacle can cut it short, down to `minMoveM`. */
   readonly stepM: number;
   readonly minMoveM: number;
@@ -20,15 +19,16 @@ interface SearchPass {
 
 /** Each pass leaves less room to spare than the one before, and searches more finely. */
 const SEARCH_PASSES: readonly SearchPass[] = [
-  { marginM: 0.22, stepM: 1.2, minMoveM: 0.5, cellM: 0.6, maxNodeCount: 80 },
-  { marginM: 0.14, stepM: 1, minMoveM: 0.3, cellM: 0.4, maxNodeCount: 600 },
-  { marginM: 0.07, stepM: 0.6, minMoveM: 0.15, cellM: 0.15, maxNodeCount: 4000 },
+  { marginM: 0.38, escapeSlope: 0.2, stepM: 1.5, minMoveM: 0.7, cellM: 0.6, maxNodeCount: 25 },
+  { marginM: 0.22, escapeSlope: 0.1, stepM: 1.2, minMoveM: 0.5, cellM: 0.6, maxNodeCount: 80 },
+  { marginM: 0.14, escapeSlope: 0, stepM: 1, minMoveM: 0.3, cellM: 0.4, maxNodeCount: 600 },
+  { marginM: 0.07, escapeSlope: 0, stepM: 0.6, minMoveM: 0.15, cellM: 0.15, maxNodeCount: 4000 },
 ];
 const PRIMITIVE_ANGLES_DEG = [0, 180, -180, 540, -540];
 /** Far above the cost of a meter, which makes the search greedy: fast, but not optimal. */
 const HEURISTIC_COST_PER_M = 3;
 /** After its first solution, the search tries this many more nodes for a better one. */
-const IMPROVEMENT_NODE_COUNT = 16;
+const IMPROVEMENT_NODE_COUNT = 30;
 const TARGETS_PER_NODE = 3;
 const NODES_PER_YIELD = 3;
 
@@ -52,8 +52,9 @@ function* runSearchPass<Target extends SearchTarget>(
   let { maxNodeCount } = pass;
   let nodeCount = 0;
   for (const node of exploreNodes(problem, pass)) {
-    const targets = selectTargets(problem.targets, nodeCount);
-    const improvement = connectNode(problem, node, targets, { marginM: pass.marginM, maxCost });
+    const reachedTarget = problem.findTargetAt?.(node.state.pose);
+    const targets = reachedTarget ? [reachedTarget] : selectTargets(problem.targets, nodeCount);
+    const improvement = connectNode(problem, node, targets, { margin: pass, maxCost });
     if (improvement !== null) {
       if (solution === null) maxNodeCount = nodeCount + IMPROVEMENT_NODE_COUNT;
       solution = improvement;
@@ -117,7 +118,7 @@ function createChildNode(
   primitive: Arc,
   pass: SearchPass,
 ): SearchNode | null {
-  const state = sweepArc(space, parent.state, primitive, pass.marginM);
+  const state = sweepArc(space, parent.state, primitive, pass);
   const arc = { ...primitive, lengthM: state.lengthM };
   const previous = parent.arcs.at(-1);
   const minLengthM = isSameMove(primitive, previous) ? 0 : pass.minMoveM;

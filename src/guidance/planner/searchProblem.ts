@@ -17,6 +17,8 @@ export interface SearchProblem<Target extends SearchTarget> {
   readonly targets: readonly Target[];
   /** Returns the distance to the targets around obstacles, for a start that is far from them. */
   readonly measureDetourM?: (point: Point) => number;
+  /** Returns a target at `pose` if a path may end there too, as it may anywhere in a goal box. */
+  readonly findTargetAt?: (pose: Pose) => Target | null;
   /** Rejects a path for a reason other than clearance. */
   readonly isAcceptable?: (solution: Solution<Target>) => boolean;
 }

@@ -1,7 +1,7 @@
 import { advancePose, type Pose } from '../../core/geometry/pose';
 import type { Arc } from './arc';
 
-const MIN_STEP_M = 0.08;
+const MIN_STEP_M = 0.02;
 /** Clearance beyond the margin is measured only this far, because a wider query costs more. */
 const MEASURED_RANGE_M = 0.6;
 /** No point of the body moves faster than the rear axle by more than this factor. */
@@ -17,11 +17,17 @@ export interface PlanningSpace {
   measureClearanceM(pose: Pose, rangeM: number): number;
 }
 
+export interface Margin {
+  readonly marginM: number;
+  /** The clearance that a car within the margin has to gain for each meter that it moves. */
+  readonly escapeSlope: number;
+}
+
 export interface SweepState {
   readonly pose: Pose;
   readonly clearanceM: number;
-  /** The largest clearance of the path so far. A path that starts in contact must work up to the margin. */
-  readonly peakClearanceM: number;
+  /** The largest clearance so far, or what `escapeSlope` demands by now if that is more. */
+  readonly expectedClearanceM: number;
 }
 
 export interface Sweep extends SweepState {
@@ -31,7 +37,7 @@ export interface Sweep extends SweepState {
 
 export function createSweepState(space: PlanningSpace, pose: Pose): SweepState {
   const clearanceM = space.measureClearanceM(pose, MEASURED_RANGE_M);
-  return { pose, clearanceM, peakClearanceM: clearanceM };
+  return { pose, clearanceM, expectedClearanceM: clearanceM };
 }
 
 /**
@@ -42,17 +48,17 @@ export function sweepArc(
   space: PlanningSpace,
   start: SweepState,
   arc: Arc,
-  marginM: number,
+  { marginM, escapeSlope }: Margin,
 ): Sweep {
   const curvaturePerM = space.computeCurvaturePerM(arc.steeringWheelAngleDeg);
   const speedFactor = curvaturePerM === 0 ? 1 : MAX_BODY_SPEED_FACTOR;
   const totalM = Math.abs(arc.lengthM);
   const direction = Math.sign(arc.lengthM);
-  let { pose, clearanceM, peakClearanceM } = start;
+  let { pose, clearanceM, expectedClearanceM } = start;
   let sweptM = 0;
 
   while (sweptM < totalM) {
-    const requiredM = Math.min(marginM, computeRetainedClearanceM(peakClearanceM));
+    const requiredM = Math.min(marginM, computeRetainedClearanceM(expectedClearanceM));
     const stepM = Math.max(MIN_STEP_M, (clearanceM - requiredM / 2) / speedFactor);
     const nextM = Math.min(totalM, sweptM + stepM);
     const nextPose = advancePose(start.pose, nextM * direction, curvaturePerM);
@@ -60,14 +66,15 @@ export function sweepArc(
     if (nextClearanceM < requiredM) break;
     pose = nextPose;
     clearanceM = nextClearanceM;
-    peakClearanceM = Math.max(peakClearanceM, clearanceM);
+    expectedClearanceM = Math.max(expectedClearanceM + (nextM - sweptM) * escapeSlope, clearanceM);
     sweptM = nextM;
   }
-  return { pose, clearanceM, peakClearanceM, lengthM: sweptM * direction };
+  return { pose, clearanceM, expectedClearanceM, lengthM: sweptM * direction };
 }
 
-function computeRetainedClearanceM(peakClearanceM: number): number {
+function computeRetainedClearanceM(expectedClearanceM: number): number {
   return (
-    peakClearanceM - YIELDED_CLEARANCE_RATIO * Math.max(0, peakClearanceM - MIN_YIELDED_CLEARANCE_M)
+    expectedClearanceM -
+    YIELDED_CLEARANCE_RATIO * Math.max(0, expectedClearanceM - MIN_YIELDED_CLEARANCE_M)
   );
 }
