@@ -178,8 +178,9 @@ describe('a scene graph', () => {
     graph.showFrame(createFrame({ vehicle }), createOptions(), 0);
     const callCount = renderFrame(graph).length;
 
-    for (let index = 0; index < 100; index++)
+    for (let index = 0; index < 100; index++) {
       graph.showFrame(createFrame({ vehicle }), createOptions(), 0.1);
+    }
 
     expect(renderFrame(graph)).toHaveLength(callCount - 1);
   });

@@ -1,6 +1,8 @@
 import { Color, Group, PerspectiveCamera, Scene } from 'three';
 
 import type { Course } from '../core/course/course';
+import type { VehicleState } from '../core/vehicle/vehicleState';
+import { NO_SMOOTHING, type Smoothing } from './camera/cameraInput';
 import { createCameraRig } from './camera/cameraRig';
 import { applyViewpoint, type ViewSize } from './camera/viewpoint';
 import { createCockpit } from './car/cockpit';
@@ -82,39 +84,45 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
   camera.layers.enable(LAYERS.mainView);
   camera.layers.enable(LAYERS.nearGround);
 
-  let previousVehicle: SceneFrame['vehicle'] | null = null;
+  let previousVehicle: VehicleState | null = null;
   let areMaterialsCompiled = false;
+
+  function moveCameras(
+    { vehicle, lookYawRad }: SceneFrame,
+    options: SceneOptions,
+    smoothing: Smoothing,
+  ): void {
+    const { cameraMode, freeArea, mirrorRects, animatesCameraChanges } = options;
+    const isReplay = options.drivenRecording !== null;
+    const input = { ...smoothing, vehicle, lookYawRad, isReplay, viewSize, freeArea };
+    const viewpoint = cameraRig.followVehicle(input, cameraMode, animatesCameraChanges);
+    const isInside = viewpoint.heightM < CABIN_HEIGHT_M;
+    applyViewpoint(camera, viewpoint, viewSize, adaptiveQuality.getQuality().drawDistanceM);
+    camera.layers.enable(isInside ? LAYERS.cockpitView : LAYERS.outsideView);
+    camera.layers.disable(isInside ? LAYERS.outsideView : LAYERS.cockpitView);
+    mirrors.followVehicle(
+      vehicle,
+      input.smoothingSec,
+      cameraMode === 'cockpit' ? mirrorRects : null,
+    );
+  }
 
   return {
     scene,
     camera,
     showFrame(frame, options, deltaSec) {
-      const { vehicle, lookYawRad } = frame;
-      const { cameraMode, freeArea } = options;
-      const { isJump, travelM } = measureMotion(previousVehicle, vehicle, deltaSec);
-      const smoothingSec = isJump ? Infinity : deltaSec;
-      const smoothingM = isJump ? Infinity : travelM;
+      const { vehicle } = frame;
+      const motion = measureMotion(previousVehicle, vehicle, deltaSec);
       previousVehicle = vehicle;
       adaptiveQuality.recordFrame(deltaSec);
-
-      const cameraInput = { vehicle, lookYawRad, smoothingSec, smoothingM, viewSize, freeArea };
-      const viewpoint = cameraRig.followVehicle(
-        cameraInput,
-        cameraMode,
-        options.animatesCameraChanges,
-      );
-      applyViewpoint(camera, viewpoint, viewSize, adaptiveQuality.getQuality().drawDistanceM);
-      const isInside = viewpoint.heightM < CABIN_HEIGHT_M;
-      camera.layers.enable(isInside ? LAYERS.cockpitView : LAYERS.outsideView);
-      camera.layers.disable(isInside ? LAYERS.outsideView : LAYERS.cockpitView);
-      mirrors.followVehicle(
-        vehicle,
-        smoothingSec,
-        cameraMode === 'cockpit' ? options.mirrorRects : null,
+      moveCameras(
+        frame,
+        options,
+        motion.isJump ? NO_SMOOTHING : { smoothingSec: deltaSec, smoothingM: motion.travelM },
       );
 
       applyPose(carRoot, vehicle.pose);
-      playerCar.showVehicle(vehicle, travelM);
+      playerCar.showVehicle(vehicle, motion.travelM);
       cockpit.showFrame(frame);
       world.showLightPhases(frame.runTimeSec);
       for (const guide of guides) guide.showFrame(frame, options);

@@ -45,7 +45,7 @@ export interface SceneProps {
   readonly showsGhostLines: boolean;
   /** A recovery path to draw on the road. */
   readonly guidePath: DrivePath | null;
-  /** A run whose wheel paths are drawn on the road, up to the frame's `runTimeSec`. */
+  /** A run whose wheel paths are drawn up to `runTimeSec`. It also raises the chase camera. */
   readonly drivenRecording: Recording | null;
   /** Called at the start of each frame with the unclamped frame time. */
   readonly onFrame: (deltaSec: number) => void;

@@ -34,6 +34,10 @@ const C_PILLAR: Triple[] = [
   [0.69, 1.2, -1.72],
   [0.57, 1.45, -1.5],
 ];
+const REAR_HEADER: Triple[] = [
+  [0.6, 1.43, -1.55],
+  [-0.6, 1.43, -1.55],
+];
 const MIRROR_MOUNT: Triple[] = [
   [0.775, 0.89, 0.92],
   [0.775, 0.89, 0.58],
@@ -103,10 +107,25 @@ function addTrimmedTube(
   addTube(builder, points, radius, COLORS.pillar);
 }
 
-/** The roof is glass above the front seats, so that a portrait view has sky at its top. */
 function addRoof(builder: ModelBuilder): void {
-  addTrimmedTube(builder, WINDSCREEN_HEADER, 0.026, [0, -0.006, 0.016]);
-  builder.addRoundedBox([0, 1.46, -1.13], [1.24, 0.05, 1.04], COLORS.headliner, { radius: 0.025 });
+  const getHeadlinerPoint = (x: number, lengthRatio: number): Vector3 =>
+    new Vector3(
+      x,
+      1.46 - 0.1 * x * x * lengthRatio ** 4,
+      lerp(-1.6, 0.32 - 0.2 * x * x, lengthRatio),
+    );
+  builder.addSurface(createRange(-0.62, 0.62, 8), createRange(0, 1, 6), getHeadlinerPoint, (x) =>
+    mixColors(COLORS.headliner, COLORS.leather, x * x * 2),
+  );
+  addTube(builder, WINDSCREEN_HEADER, 0.026, COLORS.leather);
+  addTube(builder, REAR_HEADER, 0.04, COLORS.leather);
+  builder.addRoundedBox([0, 1.452, 0.17], [0.14, 0.024, 0.14], COLORS.pillar, { radius: 0.012 });
+  builder.addMirrored((half) =>
+    half.addPanel([0.35, 1.43, 0.165], [0.36, 0.13], COLORS.pillar, {
+      radius: 0.035,
+      rotation: [Math.PI / 2, 0, 0],
+    }),
+  );
 }
 
 function addDoors(builder: ModelBuilder): void {

@@ -6,7 +6,7 @@ export const INTERIOR_COLORS = {
   fascia: '#A9B0BD',
   lowerFascia: '#4A4C55',
   pillar: '#A5B3CC',
-  headliner: '#DCE8FF',
+  headliner: '#59657E',
   chrome: '#C5CEDA',
   display: '#14243C',
   accent: '#58B4FF',

@@ -29,8 +29,9 @@ export function addDashboard(builder: ModelBuilder): void {
     (_, v) => mixColors(COLORS.fascia, COLORS.lowerFascia, v * 1.2),
   );
   builder.addBox([0, 0.779, 0.486], [1.6, 0.004, 0.008], '#2E8BFF', EMISSIVE);
-  for (const x of [0.65, 0.015, -0.14, -0.655])
+  for (const x of [0.65, 0.015, -0.14, -0.655]) {
     addVent(faceDriver(builder, [x, 0.82, 0.478], 0.12));
+  }
   const { forwardM, heightM, tiltRad } = INSTRUMENTS_MOUNT;
   addInstruments(
     faceDriver(builder, [EYE_POINT.lateralM, heightM, forwardM - BODY_CENTER_FORWARD_M], tiltRad),
@@ -75,10 +76,12 @@ function addCenterDisplay(builder: ModelBuilder): void {
     ({ y }) => mixColors(COLORS.display, '#22406A', 0.5 + y * 8),
     { radius: 0.006, ...EMISSIVE },
   );
-  for (const x of [-0.08, 0, 0.065])
+  for (const x of [-0.08, 0, 0.065]) {
     builder.addPanel([x, 0, 0.013], [0.008, 0.12], '#3B5578', EMISSIVE);
-  for (const y of [-0.04, 0.025])
+  }
+  for (const y of [-0.04, 0.025]) {
     builder.addPanel([0, y, 0.013], [0.24, 0.008], '#3B5578', EMISSIVE);
+  }
   builder.addPanel([-0.04, -0.008, 0.013], [0.06, 0.046], '#2A6B62', {
     radius: 0.005,
     ...EMISSIVE,

@@ -36,8 +36,9 @@ export function addInstruments(builder: ModelBuilder): void {
   );
   const outline = angles.slice(1).map((angle) => getHoodPoint(0, angle).toArray());
   builder.addPolygon(outline, COLORS.recess, EMISSIVE);
-  for (const x of [-DIAL_OFFSET_M, DIAL_OFFSET_M])
+  for (const x of [-DIAL_OFFSET_M, DIAL_OFFSET_M]) {
     addDial(builder.withTransform({ position: [x, 0, 0.002] }));
+  }
   builder.addPanel([0, 0, 0.002], [0.084, 0.108], COLORS.display, { radius: 0.008, ...EMISSIVE });
   addCarIcon(builder.withTransform({ scale: [CAR_ICON_SCALE, CAR_ICON_SCALE, 1] }));
 }
@@ -61,8 +62,9 @@ function addCarIcon(builder: ModelBuilder): void {
     radius: 0.55,
     ...EMISSIVE,
   });
-  for (const y of [0.6, -1.35])
+  for (const y of [0.6, -1.35]) {
     builder.addPanel([0, y, 0.004], [1.3, 0.6], COLORS.display, { radius: 0.2, ...EMISSIVE });
+  }
 }
 
 function getHoodPoint(u: number, angle: number): Vector3 {

@@ -32,8 +32,9 @@ function addSeat(builder: ModelBuilder, width: number): void {
       { radius: 0.03 },
     );
   }
-  for (const x of [-0.05, 0.05])
+  for (const x of [-0.05, 0.05]) {
     backrest.addCylinder([x, 0.54, 0], [0.006, 0.006, 0.05], COLORS.chrome);
+  }
   backrest.addSuperellipsoid([0, 0.635, 0.005], [0.21, 0.12, 0.085], COLORS.leather, {
     roundness: 0.65,
     segmentCount: 16,

@@ -38,6 +38,7 @@ function addSpokes(builder: ModelBuilder): void {
   builder
     .withTransform({ rotation: [0, 0, 0.62] })
     .addBox([0, -0.1, 0], [0.011, 0.12, 0.012], COLORS.chrome, { finish: FINISH.paint });
-  for (const x of [0.09, 0.118])
+  for (const x of [0.09, 0.118]) {
     builder.addPanel([x, 0, 0.01], [0.021, 0.022], '#566074', { radius: 0.005 });
+  }
 }

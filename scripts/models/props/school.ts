@@ -19,8 +19,9 @@ function addSchool(builder: ModelBuilder): void {
   addGabledBlock(builder, WINGS, { wall: '#FAF1E1', roof: ROOF_COLOR });
   addGabledBlock(hall, HALL, { wall: '#F8E3B8', roof: ROOF_COLOR });
   builder.addMirrored((half) => {
-    for (const x of [4.9, 7.5, 10.1])
+    for (const x of [4.9, 7.5, 10.1]) {
       half.addBackToBack((side) => addWindow(side, [x, 1.95, 3.5], [1.8, 1.6]));
+    }
     addWindow(half, [0.95, 1.45, 4.65], [1.7, 2.3]);
     half.addBox([2.4, 1.45, 6], [0.18, 2.9, 0.18], PALETTE.trim);
   });

@@ -90,11 +90,13 @@ function addLampPost(builder: ModelBuilder): void {
 }
 
 function addFence(builder: ModelBuilder): void {
-  for (const y of [0.25, 0.62])
+  for (const y of [0.25, 0.62]) {
     builder.addBox([0, y, 0], [4.4, 0.07, 0.05], scaleColor(PALETTE.trim, 0.85));
+  }
   builder.addBackToBack((side) => {
-    for (const x of createRange(-1.92, 1.92, 14))
+    for (const x of createRange(-1.92, 1.92, 14)) {
       side.addPolygon(PICKET, PALETTE.trim, { position: [x, 0, 0] });
+    }
     side.addBox([2.2, 0.48, 0], [0.13, 0.96, 0.13], PALETTE.trim);
   });
 }

@@ -1,11 +1,19 @@
 import type { SceneFrame, ScreenRect } from '../sceneProps';
 import type { Viewpoint, ViewSize } from './viewpoint';
 
-export interface CameraInput extends Pick<SceneFrame, 'vehicle' | 'lookYawRad'> {
-  /** The time to smooth over. It is `Infinity` after a jump, which ends all smoothing at once. */
+/** What has passed since the last frame. */
+export interface Smoothing {
   readonly smoothingSec: number;
-  /** The distance to smooth over: negative in reverse, and `Infinity` after a jump. */
+  /** Negative in reverse. */
   readonly smoothingM: number;
+}
+
+/** Takes every smoothed value to its target at once. */
+export const NO_SMOOTHING: Smoothing = { smoothingSec: Infinity, smoothingM: Infinity };
+
+export interface CameraInput extends Smoothing, Pick<SceneFrame, 'vehicle' | 'lookYawRad'> {
+  /** Whether a recorded run is shown, which the player studies instead of steering. */
+  readonly isReplay: boolean;
   readonly viewSize: ViewSize;
   readonly freeArea: ScreenRect;
 }

@@ -5,7 +5,7 @@ import { advancePose } from '../../core/geometry/pose';
 import { CAMERA_MODES, type CameraMode } from '../../core/settings/cameraMode';
 import { ORIGIN } from '../rendering/meshes';
 import { CLEAR_ZONE_M, createRoadMap } from '../world/roadMap';
-import type { CameraInput } from './cameraInput';
+import { NO_SMOOTHING, type CameraInput } from './cameraInput';
 import { createCameraRig } from './cameraRig';
 
 const ROAD_MAP = createRoadMap(listEdges(listBoxCorners({ ...ORIGIN, w: 100, l: 100 })));
@@ -13,8 +13,8 @@ const JUMP: CameraInput = {
   ...LANDSCAPE,
   vehicle: createVehicle(),
   lookYawRad: 0,
-  smoothingSec: Infinity,
-  smoothingM: Infinity,
+  isReplay: false,
+  ...NO_SMOOTHING,
 };
 
 function getSettledViewpoint(mode: CameraMode, overrides?: Partial<CameraInput>) {
@@ -71,6 +71,10 @@ test('keeps the chase camera in the clear zone when the car faces away from a cu
   const vehicle = createVehicle({ pose: { ...ORIGIN, x: -49 } });
 
   expect(getSettledViewpoint('chase', { vehicle }).pose.x).toBeCloseTo(-50 - CLEAR_ZONE_M);
+});
+
+test('looks down more steeply in a replay', () => {
+  expect(getSettledViewpoint('chase', { isReplay: true }).pitchRad).toBeGreaterThan(Math.PI / 4);
 });
 
 test('leads the cockpit camera into a forward turn', () => {

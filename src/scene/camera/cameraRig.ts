@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 
 import type { TrafficSide } from '../../core/course/course';
 import { advancePose } from '../../core/geometry/pose';
-import type { CameraMode } from '../../core/settings/cameraMode';
+import { CAMERA_MODES, type CameraMode } from '../../core/settings/cameraMode';
 import type { RoadMap } from '../world/roadMap';
 import type { CameraInput, FollowVehicle } from './cameraInput';
 import { createCockpitCamera } from './cockpitCamera';
@@ -17,7 +17,7 @@ interface Transition {
 }
 
 export interface CameraRig {
-  /** Advances the camera of `mode`. A change of `mode` starts a transition if `isAnimated`. */
+  /** Advances every camera. A change of `mode` starts a transition if `isAnimated`. */
   followVehicle(input: CameraInput, mode: CameraMode, isAnimated: boolean): Viewpoint;
 }
 
@@ -49,14 +49,11 @@ export function createCameraRig(trafficSide: TrafficSide, roadMap: RoadMap): Cam
 
   return {
     followVehicle(input, mode, isAnimated) {
-      const isNewMode = mode !== previous?.mode;
-      if (isNewMode) {
+      if (mode !== previous?.mode) {
         transition = previous && isAnimated ? { start: previous.viewpoint, elapsedSec: 0 } : null;
       }
-      // An inactive camera has not followed the vehicle, so it starts without smoothing.
-      const target = cameras[mode](
-        isNewMode ? { ...input, smoothingSec: Infinity, smoothingM: Infinity } : input,
-      );
+      const viewpoints = CAMERA_MODES.map((cameraMode) => cameras[cameraMode](input));
+      const target = viewpoints[CAMERA_MODES.indexOf(mode)];
       previous = { mode, viewpoint: advanceTransition(target, input) };
       return previous.viewpoint;
     },

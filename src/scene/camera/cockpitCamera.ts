@@ -23,7 +23,7 @@ export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
   let leadRad = 0;
   let headYawRad = 0;
 
-  return ({ vehicle, lookYawRad, smoothingSec, viewSize: { width, height } }) => {
+  return ({ vehicle, lookYawRad, smoothingSec, freeArea, viewSize: { width, height } }) => {
     const lockRatio =
       vehicle.gear === 'D' ? vehicle.steeringWheelAngleDeg / MAX_STEERING_WHEEL_ANGLE_DEG : 0;
     leadRad = smoothValue(leadRad, lockRatio * FULL_LOCK_LEAD_RAD, smoothingSec, LEAD_DECAY_SEC);
@@ -42,7 +42,7 @@ export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
       pitchRad: 6 * RAD_PER_DEG,
       nearM: 0.12,
       focalLength: width / 2 / Math.tan(lens.horizontalFieldRad / 2),
-      centerX: width / 2,
+      centerX: freeArea.left + freeArea.width / 2,
       centerY: height * lens.centerYRatio,
     };
   };

@@ -17,13 +17,12 @@ interface Orbit {
 }
 
 const CHASE_DISTANCE_M = 13;
-const CHASE_SPAN_M = 9;
-/** The distance of the target ahead of the rear axle, by gear. */
-const CHASE_LEAD_M = { D: 4.2, R: 0.3 };
-const CHASE_PITCH_RAD = {
-  portrait: 28 * RAD_PER_DEG,
-  landscape: 21 * RAD_PER_DEG,
-  reverse: 48 * RAD_PER_DEG,
+/** `leadM` is the distance of the target ahead of the rear axle. */
+const CHASE_FRAMINGS = {
+  portrait: { pitchDeg: 28, leadM: 4.2, spanM: 9 },
+  landscape: { pitchDeg: 21, leadM: 4, spanM: 7.8 },
+  replay: { pitchDeg: 54, leadM: 2, spanM: 7 },
+  reverse: { pitchDeg: 60, leadM: 0.3, spanM: 9 },
 };
 /** The chase camera lags in a turn, which shows the inner side of the car and its rear wheel. */
 const CHASE_HEADING_DECAY_M = 1.5;
@@ -54,7 +53,7 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
     return Math.acos((groundDistanceM - excessM) / CHASE_DISTANCE_M);
   }
 
-  return ({ vehicle, smoothingSec, smoothingM, viewSize, freeArea }) => {
+  return ({ vehicle, smoothingSec, smoothingM, isReplay, viewSize, freeArea }) => {
     heading = smoothAngle(
       heading,
       vehicle.pose.heading,
@@ -67,11 +66,12 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
       smoothingSec,
       GEAR_DECAY_SEC,
     );
-    const leadM = lerp(CHASE_LEAD_M.D, CHASE_LEAD_M.R, reverseRatio);
+    const orientation = viewSize.width > viewSize.height ? 'landscape' : 'portrait';
+    const forward = CHASE_FRAMINGS[isReplay ? 'replay' : orientation];
+    const { reverse } = CHASE_FRAMINGS;
+    const leadM = lerp(forward.leadM, reverse.leadM, reverseRatio);
     const target = { ...advancePose(vehicle.pose, leadM, 0), heading };
-    const forwardPitchRad =
-      CHASE_PITCH_RAD[viewSize.width > viewSize.height ? 'landscape' : 'portrait'];
-    const minPitchRad = lerp(forwardPitchRad, CHASE_PITCH_RAD.reverse, reverseRatio);
+    const minPitchRad = lerp(forward.pitchDeg, reverse.pitchDeg, reverseRatio) * RAD_PER_DEG;
     pitchRad = smoothValue(
       pitchRad,
       findClearPitchRad(target, minPitchRad),
@@ -79,7 +79,8 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
       PITCH_DECAY_SEC,
     );
     // The car looks longer from a raised camera, so the view widens with the extra pitch.
-    const spanM = CHASE_SPAN_M * (1 + Math.max(pitchRad - minPitchRad, 0) / 2);
+    const spanFactor = 1 + Math.max(pitchRad - minPitchRad, 0) * 0.7;
+    const spanM = lerp(forward.spanM, reverse.spanM, reverseRatio) * spanFactor;
     return toViewpoint({ target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM }, freeArea);
   };
 }

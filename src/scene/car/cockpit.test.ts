@@ -10,6 +10,7 @@ import {
 } from '../../../test/sceneFixtures';
 import type { TrafficSide } from '../../core/course/course';
 import { FRONT_BUMPER_FORWARD_M } from '../../core/vehicle/dimensions';
+import { NO_SMOOTHING } from '../camera/cameraInput';
 import { createCockpitCamera } from '../camera/cockpitCamera';
 import { applyViewpoint } from '../camera/viewpoint';
 import { createMaterials } from '../rendering/materials';
@@ -20,7 +21,7 @@ function createCockpitView(trafficSide: TrafficSide, overrides?: Partial<SceneFr
   const frame = createFrame(overrides);
   const { root, showFrame } = createCockpit(trafficSide, createMaterials());
   const camera = new PerspectiveCamera();
-  const input = { ...frame, ...LANDSCAPE, smoothingSec: Infinity, smoothingM: Infinity };
+  const input = { ...frame, ...LANDSCAPE, ...NO_SMOOTHING, isReplay: false };
   showFrame(frame);
   root.updateMatrixWorld();
   camera.layers.enableAll();

@@ -28,8 +28,9 @@ export function createGhostLines(materials: Materials): Guide {
     if (
       gear === predictedVehicle?.gear &&
       steeringWheelAngleDeg === predictedVehicle.steeringWheelAngleDeg
-    )
+    ) {
       return;
+    }
     predictedVehicle = vehicle;
     const curvaturePerM = computeCurvaturePerM(steeringWheelAngleDeg);
     for (let index = 0; index <= INTERVAL_COUNT; index++) {

@@ -45,11 +45,13 @@ function createPathGeometry(segments: readonly PositionedSegment[]): BufferGeome
     const poses = sampleSegment(segment, SAMPLE_SPACING_M);
     return poses.slice(1).map((end, index) => ({ start: poses[index], end, gear: segment.gear }));
   });
-  for (const { start, end, gear } of intervals)
+  for (const { start, end, gear } of intervals) {
     addBand(builder, start, end, BODY_WIDTH_M, packColor(COLORS[gear], 0.14));
+  }
   intervals.forEach(({ start, end, gear }, index) => {
-    if (gear === 'D' || index % 2 === 0)
+    if (gear === 'D' || index % 2 === 0) {
       addBand(builder, start, end, LINE_WIDTH_M, packColor(COLORS[gear]));
+    }
     if (index % SAMPLES_PER_ARROW === 2) addArrow(builder, end, gear);
   });
   segments.forEach(({ end, gear }, index) => {

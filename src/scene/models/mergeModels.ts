@@ -73,6 +73,7 @@ function transformVectors(
 }
 
 function offsetIndices(source: readonly number[], vertexOffset: number, target: Uint32Array): void {
-  for (let offset = 0; offset < source.length; offset++)
+  for (let offset = 0; offset < source.length; offset++) {
     target[offset] = source[offset] + vertexOffset;
+  }
 }

@@ -3,8 +3,9 @@ import { createAdaptiveQuality, QUALITY_LEVELS } from './adaptiveQuality';
 function getLevelAfter(...periods: { framesPerSec: number; durationSec: number }[]): number {
   const adaptiveQuality = createAdaptiveQuality();
   for (const { framesPerSec, durationSec } of periods) {
-    for (let index = 0; index < framesPerSec * durationSec; index++)
+    for (let index = 0; index < framesPerSec * durationSec; index++) {
       adaptiveQuality.recordFrame(1 / framesPerSec);
+    }
   }
   return QUALITY_LEVELS.indexOf(adaptiveQuality.getQuality());
 }

@@ -15,7 +15,7 @@ export interface Site {
   readonly fixtures: readonly Placement[];
 }
 
-/** A prop above both limits can hide the car, so it stays out of the clear zone. */
+/** A prop that is neither low nor slim can hide the car, so it stays out of the clear zone. */
 const MAX_LOW_PROP_HEIGHT_M = 1.3;
 const SLIM_PROP_NAMES: readonly PropName[] = ['lampPost'];
 const SLIM_PROP_RADIUS_M = 0.15;
@@ -36,8 +36,9 @@ export class SitePlan {
     const { fixtures, course } = site;
     for (const { name, pose } of fixtures) this.reserveGround(pose, PROPS[name].radiusM + 0.3);
     for (const segment of course.referencePath ? positionSegments(course.referencePath) : []) {
-      for (const pose of sampleSegment(segment, ROUTE_VICINITY_M / 2))
+      for (const pose of sampleSegment(segment, ROUTE_VICINITY_M / 2)) {
         this.routeVicinity.addCircle(pose, ROUTE_VICINITY_M);
+      }
     }
   }
 

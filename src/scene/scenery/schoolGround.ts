@@ -64,11 +64,12 @@ function addDeadEndGroves(plan: SitePlan): void {
     if (!isDeadEnd || !plan.tryAddProp('cottage', getLotPose(end, 9, 0))) continue;
     plan.addProp('gardenPath', getLotPose(end, 2.7, 0));
     for (let forwardM = -2; forwardM < GROVE_LENGTH_M; forwardM += 4) {
-      for (const side of [-1, 1])
+      for (const side of [-1, 1]) {
         addPlant(plan, TREE_NAMES, getLotPose(end, -forwardM, side * 10.5), {
           jitterM: 0.6,
           scale: 1.15,
         });
+      }
     }
   }
 }
@@ -77,7 +78,8 @@ function addDeadEndGroves(plan: SitePlan): void {
 function addCones(plan: SitePlan): void {
   for (const pose of plan.listRoadsidePoses(3.8, CONE_SETBACK_M)) {
     const oppositePoint = advancePose(pose, CONE_SETBACK_M + MAX_LANE_WIDTH_M, 0);
-    if (plan.isNearRoute(pose) && !plan.site.roadMap.containsPoint(oppositePoint))
+    if (plan.isNearRoute(pose) && !plan.site.roadMap.containsPoint(oppositePoint)) {
       plan.tryAddProp('cone', pose);
+    }
   }
 }

@@ -23,8 +23,9 @@ export function addDrains(builder: PolygonBuilder, edges: readonly RoadEdge[]): 
     };
     for (let forwardM = SPACING_M / 2; forwardM < lengthM - 1; forwardM += SPACING_M) {
       addRectangle(forwardM, { l: 0.62, w: 0.38 }, FRAME_COLOR);
-      for (const offsetM of SLOT_OFFSETS_M)
+      for (const offsetM of SLOT_OFFSETS_M) {
         addRectangle(forwardM + offsetM, { l: 0.055, w: 0.28 }, SLOT_COLOR);
+      }
     }
   }
 }

@@ -75,8 +75,9 @@ export function sampleRoadEdge(edge: RoadEdge, spacingM: number, setbackM: numbe
   let remainingM = spacingM / 2;
   for (const { start, lengthM, turnRad } of edge) {
     remainingM -= Math.max(turnRad, 0) * setbackM;
-    for (; remainingM < 0; remainingM += spacingM)
+    for (; remainingM < 0; remainingM += spacingM) {
       addPose({ ...start, heading: start.heading + remainingM / setbackM }, 0);
+    }
     for (; remainingM < lengthM; remainingM += spacingM) addPose(start, remainingM);
     remainingM -= lengthM;
   }
@@ -97,8 +98,9 @@ export function offsetRoadEdge(edge: RoadEdge, setbackM: number): Point[] {
   /** Returns the nearest piece from `index`, in steps of `direction`, that keeps its direction. */
   function findKeptPiece(index: number, direction: number): EdgePiece {
     let stepCount = 0;
-    while (stepCount < edge.length && isReversed[wrapIndex(index + stepCount * direction)])
+    while (stepCount < edge.length && isReversed[wrapIndex(index + stepCount * direction)]) {
       stepCount++;
+    }
     return edge[wrapIndex(index + stepCount * direction)];
   }
 

@@ -35,8 +35,9 @@ export function createSignalLenses(
   return {
     meshes: lenses.map(({ mesh }) => mesh),
     showPhases(runTimeSec) {
-      for (const { light, mesh } of lenses)
+      for (const { light, mesh } of lenses) {
         mesh.visible = mesh.name === getLightPhase(light, runTimeSec);
+      }
     },
   };
 }
