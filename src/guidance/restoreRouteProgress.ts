@@ -7,10 +7,10 @@ import {
   updateRouteProgress,
   type RouteProgress,
 } from '../core/simulation/routeProgress';
-import { findFrameIndex } from './trace';
 import { locateOnPath } from './follower/locateOnPath';
 import { measurePathError } from './follower/pathError';
 import { predictRouteProgress } from './route';
+import { findFrameIndex } from './trace';
 
 /** Returns the route progress that the run of `recording` had at `runTimeSec`. */
 export function restoreRouteProgress(
@@ -26,7 +26,9 @@ export function restoreRouteProgress(
   return progress;
 }
 
-/** A resumed run lacks its beginning, so the reference path up to its first frame stands in for it. */
+/**
+ * A resumed run lacks its beginning, so the reference path up to its first frame stands in for it.
+ */
 function inferInitialProgress(course: Course, recording: Recording): RouteProgress {
   if (course.referencePath === null || recording.startTimeSec === 0) return INITIAL_ROUTE_PROGRESS;
   const segments = positionSegments(course.referencePath);

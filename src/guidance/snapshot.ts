@@ -9,8 +9,8 @@ import {
 } from '../core/simulation/simulationState';
 import { TICKS_PER_SEC } from '../core/simulation/tick';
 import { CYCLE_DURATION_SEC } from '../core/simulation/trafficLights';
-import { findFrameIndex, getFrameTimeSec, sampleTrace } from './trace';
 import { restoreRouteProgress } from './restoreRouteProgress';
+import { findFrameIndex, getFrameTimeSec, sampleTrace } from './trace';
 
 const DEFAULT_LEAD_IN_M = 3;
 /** These faults need more room: to move sideways, to start a manoeuvre again, or to gain speed. */
@@ -67,7 +67,9 @@ export function extendTimeLimit(
   return { ...state, tickCount: state.tickCount - cycleCount * CYCLE_DURATION_SEC * TICKS_PER_SEC };
 }
 
-/** Returns the run time a few meters before the cause of the mistake, or else before the run's end. */
+/**
+ * Returns the run time a few meters before the cause of the mistake, or else before the run's end.
+ */
 export function findPracticeTimeSec(recording: Recording, diagnosis: Diagnosis | null): number {
   const leadInM = (diagnosis && LEAD_IN_M[diagnosis.fault]) ?? DEFAULT_LEAD_IN_M;
   return sampleTrace(recording, diagnosis?.causeTimeSec ?? getEndTimeSec(recording), leadInM)[0]

@@ -13,11 +13,11 @@ import {
 } from '../../src/core/simulation/simulationState';
 import { computeCurvaturePerM } from '../../src/core/vehicle/steering';
 import { createVehicleState } from '../../src/core/vehicle/vehicleState';
+import { getReferencePath } from '../../src/guidance/demonstration';
 import { diagnoseRun } from '../../src/guidance/diagnosis/diagnoseRun';
 import { groupTurnIndexes } from '../../src/guidance/diagnosis/drivenManoeuvre';
 import { createSegmentFollower } from '../../src/guidance/follower/pathFollower';
 import { predictRouteProgress } from '../../src/guidance/route';
-import { getReferencePath } from '../../src/guidance/demonstration';
 import { driveRun, hasContact, type Run } from './drive';
 import type { Random } from './random';
 
@@ -59,7 +59,10 @@ const DISTANCE_FAULTS: Partial<
   counterSteeredLate: ['counterSteerLateM', 1],
 };
 
-/** Returns `errors` with `distanceM` more of `fault`. A fault that has no such distance changes nothing. */
+/**
+ * Returns `errors` with `distanceM` more of `fault`. A fault that has no such distance changes
+ * nothing.
+ */
 export function addFault(errors: DrivingErrors, fault: Fault, distanceM: number): DrivingErrors {
   const effect = DISTANCE_FAULTS[fault];
   if (effect === undefined) return errors;

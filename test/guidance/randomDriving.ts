@@ -1,7 +1,7 @@
 import type { DrivePath } from '../../src/core/path/drivePath';
 import { getEndTimeSec, type Recording } from '../../src/core/replay/recording';
-import type { SimulationContext, SimulationState } from '../../src/core/simulation/simulationState';
 import { INITIAL_DETECTORS } from '../../src/core/simulation/detectEvents';
+import type { SimulationContext, SimulationState } from '../../src/core/simulation/simulationState';
 import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
 import type { Gear } from '../../src/core/vehicle/vehicleState';
 import { recordDemonstration } from '../../src/guidance/demonstration';
@@ -51,7 +51,9 @@ function sampleStrayState(
   return state;
 }
 
-/** Resets the detectors too, so that even a contact with the obstacle that the car touches counts. */
+/**
+ * Resets the detectors too, so that even a contact with the obstacle that the car touches counts.
+ */
 export function stopCar(context: SimulationContext, state: SimulationState): SimulationState {
   const vehicle = { ...state.vehicle, speedMps: 0, throttle: 0 };
   return extendTimeLimit(context, {
@@ -63,7 +65,10 @@ export function stopCar(context: SimulationContext, state: SimulationState): Sim
   });
 }
 
-/** Tells whether the path follower completes the course along `path` without a contact or a red light. */
+/**
+ * Tells whether the path follower completes the course along `path` without a contact or a red
+ * light.
+ */
 export function canFollowPath(
   context: SimulationContext,
   initialState: SimulationState,

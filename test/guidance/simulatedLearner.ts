@@ -1,3 +1,4 @@
+import { clamp } from '../../src/core/geometry/scalar';
 import type { DrivePath } from '../../src/core/path/drivePath';
 import {
   createInitialState,
@@ -5,7 +6,6 @@ import {
   type SimulationState,
 } from '../../src/core/simulation/simulationState';
 import { TICK_SEC, TICKS_PER_SEC } from '../../src/core/simulation/tick';
-import { clamp } from '../../src/core/geometry/scalar';
 import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
 import type { ControlInput, VehicleState } from '../../src/core/vehicle/vehicleState';
 import type { Cue } from '../../src/guidance/cues/cue';

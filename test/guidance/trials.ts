@@ -56,8 +56,9 @@ function runFaultTrial(context: SimulationContext, random: Random): FaultTrial |
   const run = driveWithErrors(context, errors);
   if (!run?.hasFailed) return null;
   const diagnosis = diagnoseEndedRun(context, run);
-  if (diagnosis === null || diagnosis.correctionM === null)
+  if (diagnosis === null || diagnosis.correctionM === null) {
     return { injectedFault, diagnosis, isCleared: null };
+  }
   const secondRun = driveWithErrors(
     context,
     addFault(errors, diagnosis.fault, -diagnosis.correctionM),

@@ -11,7 +11,9 @@ const SLOW_HYSTERESIS_M = 3;
 /** `slow` starts at this multiple of a segment's speed, and ends at the segment's speed. */
 const OVERSPEED_FACTOR = 1.5;
 const WALKING_SPEED_KMH = 4;
-/** `steer` lasts until the wheel is within the first angle of the mark, and returns at the second. */
+/**
+ * `steer` lasts until the wheel is within the first angle of the mark, and returns at the second.
+ */
 const AT_MARK_DEG = 30;
 const OFF_MARK_DEG = 90;
 /** No later mark can make up for lock that is missing from a full-lock turn. */

@@ -52,6 +52,21 @@ test('asks for no stop in a bend that leaves room', () => {
   expect(listActions('wide-s-curve').join(' ')).toBe('go slow stop waitInGoal');
 });
 
+test.each(['s-curve', 'parallel-parking'])(
+  'keeps each mark on %s long enough to read',
+  (courseId) => {
+    const { cues } = driveByCues(createContext(courseId), createRandom(1));
+
+    const changeTimesSec = cues.flatMap(({ steeringMarkDeg }, index) =>
+      steeringMarkDeg === cues[index - 1]?.steeringMarkDeg ? [] : index / TICKS_PER_SEC,
+    );
+    const durationsSec = changeTimesSec
+      .slice(1)
+      .map((timeSec, index) => timeSec - changeTimesSec[index]);
+    expect(Math.min(...durationsSec)).toBeGreaterThan(0.9);
+  },
+);
+
 test('tells a fast car to slow down', () => {
   expect(selectLastCue('first-lesson', [{ speedMps: 5 }]).action).toBe('slow');
 });

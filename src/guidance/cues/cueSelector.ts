@@ -39,7 +39,8 @@ export function createCueSelector(
     const remainingM = Math.max(0, Math.min(lightDistanceM, targetDistanceM));
     const previousAction = mark?.segment === segment && cue?.target === target ? cue.action : null;
 
-    mark = updateSteeringMark(mark, segment, state);
+    // A learner who is braking has no use for a new mark.
+    if (mark === null || previousAction !== 'stop') mark = updateSteeringMark(mark, segment, state);
     const steeringMarkDeg = mark.angleDeg;
 
     let action: CueAction;

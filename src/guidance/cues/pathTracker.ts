@@ -18,7 +18,9 @@ const BACKTRACK_HYSTERESIS_M = 0.6;
 /** The car is off the path above the first mismatch, and on it again below the second. */
 const OFF_PATH_MISMATCH_M = 2;
 const ON_PATH_MISMATCH_M = 1.5;
-/** It is also off the path when a contact lies within the first distance, until the second is clear. */
+/**
+ * It is also off the path when a contact lies within the first distance, until the second is clear.
+ */
 const OFF_PATH_LOOKAHEAD_M = 1;
 const ON_PATH_LOOKAHEAD_M = 3;
 const PATH_CHECK_INTERVAL_M = 0.25;

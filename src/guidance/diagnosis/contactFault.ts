@@ -56,8 +56,9 @@ function classifyContact(
     return isInner ? 'startedClose' : 'frontSwungOut';
   }
   if (isTurning(vehicle) && !isInner) return 'ranWide';
-  if (forwardM < (WHEELBASE_M + FRONT_BUMPER_FORWARD_M) / 2)
+  if (forwardM < (WHEELBASE_M + FRONT_BUMPER_FORWARD_M) / 2) {
     return isTurning(vehicle) ? 'cutCorner' : 'drifted';
+  }
   const angleRad = measureContactAngleRad(obstacleIndex, vehicle);
   if (hit.bodyPart === 'front' || angleRad > HEAD_ON_ANGLE_RAD) return 'steepApproach';
   if (isTurning(vehicle)) return 'unwoundLate';

@@ -31,7 +31,10 @@ export function createShiftTransform(causePose: Pose, shift: Shift): (pose: Pose
   };
 }
 
-/** Returns the path follower's moves from `vehicle` to the goal, or until it has rejoined a long path. */
+/**
+ * Returns the path follower's moves from `vehicle` to the goal, or until it has rejoined a long
+ * path.
+ */
 export function predictFinish(
   segments: readonly PositionedSegment[],
   vehicle: Pick<VehicleState, 'pose' | 'gear'>,

@@ -52,7 +52,9 @@ export function measureDeviations(
     .sort((first, second) => second.size - first.size);
 }
 
-/** Returns the deviation of an input that came `lateM` too far along `segment`; negative if early. */
+/**
+ * Returns the deviation of an input that came `lateM` too far along `segment`; negative if early.
+ */
 export function createTimingDeviation(
   [earlyFault, lateFault]: readonly [Fault, Fault],
   lateM: number,
@@ -88,7 +90,9 @@ function measureStartOffset(
   return createOffsetDeviation(fault, { forwardM: 0, leftM }, turn.start, segment);
 }
 
-/** `offset` is relative to the start of `segment`, from whose heading that of `cause` can differ. */
+/**
+ * `offset` is relative to the start of `segment`, from whose heading that of `cause` can differ.
+ */
 function createOffsetDeviation(
   fault: Fault,
   offset: LocalPoint,

@@ -15,8 +15,8 @@ import { findMissedGoalFault } from './missedGoalFault';
 const TRACE_LENGTH_M = 35;
 
 /**
- * Returns the one change that matters most, or `null` for a run with nothing to improve. A red light
- * comes first, then the first contact, then a missed goal, then lost points.
+ * Returns the one change that matters most, or `null` for a run with nothing to improve. A red
+ * light comes first, then the first contact, then a missed goal, then lost points.
  */
 export function diagnoseRun(
   context: SimulationContext,
@@ -24,8 +24,9 @@ export function diagnoseRun(
   summary: RunSummary,
 ): Diagnosis | null {
   const redLight = recording.events.find((event) => event.type === 'redLight');
-  if (redLight !== undefined)
+  if (redLight !== undefined) {
     return { ...createGeneralAdvice('ranRedLight', redLight.t), contact: null };
+  }
 
   const hit = recording.events.find((event) => event.type === 'curbHit');
   if (hit !== undefined) {
@@ -57,8 +58,9 @@ function findFaultWithoutContact(
   }
 
   const advice = findLostPointsFault(context, recording, summary);
-  if (route === null || advice?.fault !== 'extraCorrections' || advice.causeTimeSec === null)
+  if (route === null || advice?.fault !== 'extraCorrections' || advice.causeTimeSec === null) {
     return advice;
+  }
   // The mistake that made the correction necessary is more useful than the count.
   return (
     findMethodFault(route, sampleTrace(recording, advice.causeTimeSec, TRACE_LENGTH_M), false) ??

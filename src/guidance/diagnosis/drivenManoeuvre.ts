@@ -16,7 +16,9 @@ export interface DrivenManoeuvre {
   readonly isUTurn: boolean;
 }
 
-/** Returns the manoeuvres that the learner drove at or just before the end of `trace`, latest first. */
+/**
+ * Returns the manoeuvres that the learner drove at or just before the end of `trace`, latest first.
+ */
 export function listRecentManoeuvres(
   trace: Trace,
   segments: readonly PositionedSegment[],

@@ -25,10 +25,12 @@ export function findMethodFault(route: Route, trace: Trace, endsInContact: boole
   for (const { manoeuvre, deviation } of candidates) {
     if (isHarmless(route, manoeuvre, deviation)) continue;
     const counterfactual = findCounterfactual(route, trace, manoeuvre, deviation);
-    if (counterfactual === null && !(endsInContact && relievesContact(route, trace, deviation)))
+    if (counterfactual === null && !(endsInContact && relievesContact(route, trace, deviation))) {
       continue;
-    if (isCausedBySpeed(route, manoeuvre, deviation))
+    }
+    if (isCausedBySpeed(route, manoeuvre, deviation)) {
       return createGeneralAdvice('tooFast', deviation.cause.timeSec);
+    }
     const fault = followsEarlyGearChange(trace, deviation) ? 'changedGearEarly' : deviation.fault;
     return createAdvice({ ...deviation, fault }, counterfactual);
   }
@@ -51,7 +53,7 @@ function findCounterfactual(
 ): Counterfactual | null {
   if ('turn' in deviation.remedy) return verifyAdvice(route, trace, deviation, deviation.cause);
   const { end } = turns[turns.length - 1];
-  // Steering after the manoeuvre can be a reaction to the deviation, which the advice makes needless.
+  // Steering after the manoeuvre can be a reaction to the deviation, so try without it too.
   return (
     verifyAdvice(route, trace, deviation, trace[trace.length - 1]) ??
     verifyAdvice(route, trace, deviation, end)

@@ -19,8 +19,9 @@ export function findMissedGoalFault(route: Route, trace: Trace, progress: RouteP
   const { vehicle, timeSec } = trace[trace.length - 1];
   const violation = findGoalViolation(route.course, route.goal, progress, vehicle.pose);
   if (violation === null) return createGeneralAdvice('tooSlow', null);
-  if (route.goal.kind === 'reversePark' && progress.goalEntryGear === 'D')
+  if (route.goal.kind === 'reversePark' && progress.goalEntryGear === 'D') {
     return createGeneralAdvice('enteredForward', trace[0].timeSec);
+  }
 
   const lastSegment = route.segments[route.segments.length - 1];
   const { segmentIndex, mismatchM } = locateOnPath(route.segments, {

@@ -33,8 +33,9 @@ export function verifyAdvice(
     .slice(trace.indexOf(cause), trace.indexOf(handover) + 1)
     .map(({ vehicle }) => transformPose(vehicle.pose));
   const handoverVehicle = { pose: poses[poses.length - 1], gear: handover.vehicle.gear };
-  if (!isClear(route, poses, CONTACT_CLEARANCE_M) || !canFinish(route, handoverVehicle))
+  if (!isClear(route, poses, CONTACT_CLEARANCE_M) || !canFinish(route, handoverVehicle)) {
     return null;
+  }
 
   const shiftLengthM =
     Math.abs(shift.forwardM) >= Math.abs(shift.leftM)

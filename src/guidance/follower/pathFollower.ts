@@ -22,7 +22,9 @@ export function createPathFollower(path: DrivePath, lights: readonly LightCycle[
   return createSegmentFollower(positionSegments(path), lights);
 }
 
-/** Like `createPathFollower`. Where two of `segments` do not join, the car steers across the gap. */
+/**
+ * Like `createPathFollower`. Where two of `segments` do not join, the car steers across the gap.
+ */
 export function createSegmentFollower(
   segments: readonly PositionedSegment[],
   lights: readonly LightCycle[],

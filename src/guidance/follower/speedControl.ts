@@ -21,7 +21,9 @@ export type PedalInput = Pick<ControlInput, 'throttle' | 'brake'>;
 
 export const HOLDING_BRAKE: PedalInput = { throttle: 0, brake: 0.4 };
 
-/** Returns the pedals that keep each segment's speed and stop for gear changes, lights and the end. */
+/**
+ * Returns the pedals that keep each segment's speed and stop for gear changes, lights and the end.
+ */
 export function computePedalInput(
   upcomingSegments: readonly PositionedSegment[],
   lights: readonly LightCycle[],
@@ -54,14 +56,17 @@ export function computePedalInput(
   return { throttle: computeThrottleForSpeed(targetSpeedKmh, segment.gear), brake: 0 };
 }
 
-/** Returns the distance to the waiting position at the next light; `Infinity` if the car may pass. */
+/**
+ * Returns the distance to the waiting position at the next light; `Infinity` if the car may pass.
+ */
 export function measureLightStopDistanceM(
   lights: readonly LightCycle[],
   state: SimulationState,
 ): number {
   const approach = findNextLight(lights, state.vehicle.pose);
-  if (approach === null || getLightPhase(approach.light, getRunTimeSec(state)) === 'green')
+  if (approach === null || getLightPhase(approach.light, getRunTimeSec(state)) === 'green') {
     return Infinity;
+  }
   const canStop =
     state.vehicle.speedMps ** 2 <= 2 * MAX_AMBER_DECELERATION_MPS2 * approach.distanceM;
   return canStop ? approach.distanceM - STOP_LINE_MARGIN_M : Infinity;

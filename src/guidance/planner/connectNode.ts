@@ -21,7 +21,9 @@ const NEGLIGIBLE_LENGTH_M = 1e-6;
 /** Only the cheapest connections are checked for clearance: one for each target, and these. */
 const EXTRA_SWEEP_COUNT = 6;
 
-/** Returns the cheapest clear path that connects `node` to one of `targets` for less than `maxCost`. */
+/**
+ * Returns the cheapest clear path that connects `node` to one of `targets` for less than `maxCost`.
+ */
 export function connectNode<Target extends SearchTarget>(
   { space, isAcceptable }: SearchProblem<Target>,
   node: SearchNode,
@@ -49,8 +51,12 @@ function listCandidates<Target extends SearchTarget>(
   const { pose } = node.state;
   const distanceM = measureDistanceM(pose, target.pose);
   const fixedCost = node.cost + target.remainingCost;
-  if (distanceM > MAX_CONNECTION_DISTANCE_M || fixedCost + distanceM * LENGTH_COST_PER_M >= maxCost)
+  if (
+    distanceM > MAX_CONNECTION_DISTANCE_M ||
+    fixedCost + distanceM * LENGTH_COST_PER_M >= maxCost
+  ) {
     return [];
+  }
 
   const previous = node.arcs.at(-1);
   const next = target.remainingArcs.at(0);

@@ -30,7 +30,10 @@ interface ReferencePoint {
   readonly remainingM: number;
 }
 
-/** Returns the poses on the route and in the goal from which the car of `state` can complete the course. */
+/**
+ * Returns the poses on the route and in the goal from which the car of `state` can complete the
+ * course.
+ */
 export function listRejoinTargets(
   route: Route,
   { vehicle, progress }: SimulationState,

@@ -12,7 +12,9 @@ interface SearchPass extends Margin {
   /** Length of a motion primitive. An obstacle can cut it short, down to `minMoveM`. */
   readonly stepM: number;
   readonly minMoveM: number;
-  /** The search visits each cell once. The heading resolution is that of a full-lock arc this long. */
+  /**
+   * The search visits each cell once. The heading resolution is that of a full-lock arc this long.
+   */
   readonly cellM: number;
   readonly maxNodeCount: number;
 }
@@ -74,7 +76,10 @@ function selectTargets<Target>(targets: readonly Target[], nodeIndex: number): r
   return targets.filter((_, index) => (index + nodeIndex) % stride === 0);
 }
 
-/** Yields reachable nodes, best first. A primitive is checked for clearance only when its turn comes. */
+/**
+ * Yields reachable nodes, best first. A primitive is checked for clearance only when its turn
+ * comes.
+ */
 function* exploreNodes<Target extends SearchTarget>(
   problem: SearchProblem<Target>,
   pass: SearchPass,

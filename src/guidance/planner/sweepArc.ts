@@ -6,9 +6,12 @@ const MIN_STEP_M = 0.02;
 const MEASURED_RANGE_M = 0.6;
 /** No point of the body moves faster than the rear axle by more than this factor. */
 const MAX_BODY_SPEED_FACTOR = 1.65;
-/** A car within the margin may use up this share of its clearance, since steering away swings one end in. */
-const YIELDED_CLEARANCE_RATIO = 0.25;
-const MIN_YIELDED_CLEARANCE_M = 0.04;
+/**
+ * A car within the margin may use up this share of its clearance, since steering away swings one
+ * end in.
+ */
+const EXPENDABLE_CLEARANCE_RATIO = 0.25;
+const PROTECTED_CLEARANCE_M = 0.04;
 
 /** The car and its surroundings, as the search sees them. */
 export interface PlanningSpace {
@@ -75,6 +78,6 @@ export function sweepArc(
 function computeRetainedClearanceM(expectedClearanceM: number): number {
   return (
     expectedClearanceM -
-    YIELDED_CLEARANCE_RATIO * Math.max(0, expectedClearanceM - MIN_YIELDED_CLEARANCE_M)
+    EXPENDABLE_CLEARANCE_RATIO * Math.max(0, expectedClearanceM - PROTECTED_CLEARANCE_M)
   );
 }
