@@ -20,7 +20,7 @@ const CHASE_DISTANCE_M = 13;
 /** `leadM` is the distance of the target ahead of the rear axle. */
 const CHASE_FRAMINGS = {
   portrait: { pitchDeg: 28, leadM: 4.2, spanM: 9 },
-  landscape: { pitchDeg: 21, leadM: 4, spanM: 7.8 },
+  landscape: { pitchDeg: 20, leadM: 4.1, spanM: 7.4 },
   replay: { pitchDeg: 54, leadM: 2, spanM: 7 },
   reverse: { pitchDeg: 60, leadM: 0.3, spanM: 9 },
 };
@@ -79,7 +79,7 @@ export function createChaseCamera(roadMap: RoadMap): FollowVehicle {
       PITCH_DECAY_SEC,
     );
     // The car looks longer from a raised camera, so the view widens with the extra pitch.
-    const spanFactor = 1 + Math.max(pitchRad - minPitchRad, 0) * 0.7;
+    const spanFactor = 1 + Math.max(pitchRad - minPitchRad, 0);
     const spanM = lerp(forward.spanM, reverse.spanM, reverseRatio) * spanFactor;
     return toViewpoint({ target, pitchRad, distanceM: CHASE_DISTANCE_M, spanM }, freeArea);
   };
