@@ -1,5 +1,7 @@
 import type { DrivePath } from '../src/core/path/drivePath';
 import { MAX_FRAME_DELTA_SEC } from '../src/core/simulation/runLoop';
+import { getRunTimeSec } from '../src/core/simulation/simulationState';
+import { createBend, createReferencePath, createSegment } from '../src/courses/builder/route';
 import { loadCourse } from '../src/courses/catalog';
 import { createPathFollower } from '../src/guidance/follower/pathFollower';
 import { loadCourseContext, type RunConditions } from '../src/state/courseContext';
@@ -9,6 +11,13 @@ export interface SampleRunOptions extends RunConditions {
   /** Added to the length of the segment before the first turn; a negative value turns early. */
   readonly turnInOffsetM?: number;
   readonly speedFactor?: number;
+}
+
+let sampleIdCount = 0;
+
+export function generateSampleId(): string {
+  sampleIdCount += 1;
+  return `sample-${sampleIdCount}`;
 }
 
 /** Returns the course's reference path with the deviations of `options`. */
@@ -34,9 +43,29 @@ export function createSamplePath({
 }
 
 /** Drives a sample path in the real simulation, so that its score and diagnosis are real too. */
-export function driveSampleRun(options: SampleRunOptions, generateId: () => string): RunResult {
+export function driveSampleRun(options: SampleRunOptions): RunResult {
   const run = createRun(loadCourseContext(options), null);
   const driver = createPathFollower(createSamplePath(options), run.context.course.lights);
   while (run.loop.getState().outcome === null) run.loop.advanceFrame(MAX_FRAME_DELTA_SEC, driver);
-  return createRunResult(run, { isCockpitOnly: true, generateId });
+  return createRunResult(run, { isCockpitOnly: true, generateId: generateSampleId });
+}
+
+/** Drives laps of the school's ring road for `durationSec`. */
+export function driveSampleFreeDrive(durationSec: number): RunResult {
+  const run = createRun(
+    loadCourseContext({ courseId: 'free-driving', difficulty: 'easy', trafficSide: 'right' }),
+    null,
+  );
+  const { spawn, lights } = run.context.course;
+  const halfLap = [
+    createSegment(93, 0, 20),
+    createBend(9, 90, 9),
+    createSegment(22, 0, 15),
+    createBend(9, 90, 9),
+    createSegment(2, 0, 15),
+  ];
+  const driver = createPathFollower(createReferencePath(spawn, Array(20).fill(halfLap)), lights);
+  while (getRunTimeSec(run.loop.getState()) < durationSec)
+    run.loop.advanceFrame(MAX_FRAME_DELTA_SEC, driver);
+  return createRunResult(run, { isCockpitOnly: false, generateId: generateSampleId });
 }

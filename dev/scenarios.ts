@@ -1,14 +1,20 @@
+import type { Attempt } from '../src/core/attempt/attempt';
 import { MASTER_PACK_PRODUCT_ID } from '../src/services/purchaseService';
 import type { SqlDatabase } from '../src/services/sqlDatabase';
 import { openRepositories, type Repositories } from '../src/storage/openRepositories';
-import { driveSampleRun, type SampleRunOptions } from './sampleRuns';
+import {
+  driveSampleFreeDrive,
+  driveSampleRun,
+  generateSampleId,
+  type SampleRunOptions,
+} from './sampleRuns';
 
 const MS_PER_HOUR = 3_600_000;
 
 export interface Scenario {
   /** Whether the store account has bought the Master Pack. */
   readonly isPurchased: boolean;
-  readonly seedDatabase: (repositories: Repositories) => Promise<void>;
+  readonly seedDatabase: (repositories: Repositories) => Promise<unknown>;
   /** Runs after seeding, to put the database into a faulty state. */
   readonly faultSql?: string;
 }
@@ -50,20 +56,37 @@ const SAMPLE_HISTORY: readonly Omit<SampleRunOptions, 'trafficSide'>[] = [
   { courseId: 's-curve', difficulty: 'hard', speedFactor: 0.8 },
 ];
 
-async function seedHistory(repositories: Repositories): Promise<void> {
+async function seedHistory(repositories: Repositories): Promise<Attempt[]> {
   await seedOwned(repositories);
   await repositories.settings.saveSettings({ difficulty: 'normal' });
-  let idCount = 0;
-  for (const [index, options] of SAMPLE_HISTORY.entries()) {
-    const { attempt, recording } = driveSampleRun(
-      { ...options, trafficSide: 'right' },
-      () => `sample-${(idCount += 1)}`,
-    );
-    const ageMs = (SAMPLE_HISTORY.length - index) ** 2 * 1.7 * MS_PER_HOUR;
+  const results = SAMPLE_HISTORY.map((options) =>
+    driveSampleRun({ ...options, trafficSide: 'right' }),
+  );
+  for (const [index, { attempt, recording }] of results.entries()) {
+    const ageMs = (results.length - index) ** 2 * 1.7 * MS_PER_HOUR;
     await repositories.attempts.saveAttempt(
       { ...attempt, startedAt: new Date(Date.now() - ageMs).toISOString() },
       recording,
     );
+  }
+  return results.map(({ attempt }) => attempt);
+}
+
+/** Repeats the sample history until it has `attemptCount` attempts. The copies have no replay. */
+async function seedAttempts(repositories: Repositories, attemptCount: number): Promise<void> {
+  const attempts = await seedHistory(repositories);
+  const newestFirst = attempts.reverse();
+  for (let index = attemptCount - attempts.length - 1; index >= 0; index -= 1) {
+    const attempt = newestFirst[index % attempts.length];
+    await repositories.attempts.saveAttempt({ ...attempt, id: generateSampleId() }, null);
+  }
+}
+
+async function seedFreeDrives(repositories: Repositories): Promise<void> {
+  await seedOwned(repositories);
+  for (const durationSec of [10, 600]) {
+    const { attempt, recording } = driveSampleFreeDrive(durationSec);
+    await repositories.attempts.saveAttempt(attempt, recording);
   }
 }
 
@@ -73,6 +96,15 @@ export const SCENARIOS = {
   owned: { isPurchased: true, seedDatabase: seedOwned },
   reinstalled: { isPurchased: true, seedDatabase: seedNothing },
   history: { isPurchased: true, seedDatabase: seedHistory },
+  'attempts-100': {
+    isPurchased: true,
+    seedDatabase: (repositories) => seedAttempts(repositories, 100),
+  },
+  'attempts-10000': {
+    isPurchased: true,
+    seedDatabase: (repositories) => seedAttempts(repositories, 10_000),
+  },
+  'long-replay': { isPurchased: true, seedDatabase: seedFreeDrives },
   'damaged-replays': {
     isPurchased: true,
     seedDatabase: seedHistory,

@@ -13,7 +13,7 @@ export function installRasterizingSwitch() {
   ]) {
     const method = Reflect.get(prototype, name);
     Reflect.set(prototype, name, function (this: WebGL2RenderingContext, ...args: unknown[]) {
-      Reflect.set(window, 'drawCallCount', (drawCallCount += 1));
+      if (name !== 'clear') Reflect.set(window, 'drawCallCount', (drawCallCount += 1));
       if (Reflect.get(window, 'isRasterizing')) method.apply(this, args);
     });
   }
