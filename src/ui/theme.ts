@@ -21,7 +21,7 @@ export const COLORS = {
 
 /** The enamel of a road sign: its gradient, its lower edge and its lettering. */
 export const PLATE_COLORS = {
-  green: { highlight: '#12935D', base: COLORS.green, edge: '#075A37', symbol: COLORS.white },
+  green: { highlight: '#0E8652', base: COLORS.green, edge: '#075A37', symbol: COLORS.white },
   yellow: { highlight: '#FFD554', base: COLORS.yellow, edge: '#D99E00', symbol: COLORS.neutral900 },
   blue: { highlight: '#1F70E6', base: COLORS.blue, edge: '#08409A', symbol: COLORS.white },
   red: { highlight: COLORS.red, base: '#C4261A', edge: '#912018', symbol: COLORS.white },
