@@ -35,6 +35,10 @@ const phoneRules = {
         'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
       message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
     },
+    {
+      selector: 'JSXAttribute[name.name=/^aria-(live|modal)$/]',
+      message: 'iOS ignores this prop. Use useAnnouncement or accessibilityViewIsModal.',
+    },
     { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES_MESSAGE },
     {
       selector: 'Property[key.name="fontWeight"], JSXAttribute[name.name="fontWeight"]',

@@ -31,10 +31,17 @@ function startPreview(query: typeof querySchema.infer): void {
   history.replaceState(null, '', location.pathname);
   setWasmUrl(lottieWasmUrl);
 
+  const audioService = createExpoAudioService();
   const services: Services = {
     openDatabase: () => openBrowserDatabase(scenario),
     purchaseService,
-    audioService: createExpoAudioService(),
+    audioService: {
+      ...audioService,
+      // A browser refuses to play before the first touch, as when a link opens Drive.
+      startLoops() {
+        if (navigator.userActivation.hasBeenActive) audioService.startLoops();
+      },
+    },
     hapticsService: { triggerPulse: (pulse) => console.debug(`Haptic pulse: ${pulse}`) },
     generateId: randomUUID,
   };

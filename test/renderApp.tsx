@@ -40,7 +40,7 @@ export async function createFakeServices(scenarioName: ScenarioName) {
 /** Launches the app, by the deep link `path` if that is given. */
 export async function renderApp(services: Services, path?: string) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `drivingpractice://${path}` : null);
-  render(<App services={services} />);
+  render(<App services={services} />, { unstable_validateStringsRenderedWithinText: true });
   await advanceTime(300);
 }
 

@@ -8,6 +8,9 @@ import gearChangeSound from '../../assets/sounds/gearChange.wav';
 import starSound from '../../assets/sounds/star.wav';
 import type { AudioService, SoundEffect, SoundLoop } from '../services/audioService';
 
+/** Otherwise iOS deactivates the session after each sound, and reactivates it on the JS thread. */
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
 export function createExpoAudioService(): AudioService {
   setAudioModeAsync({
     interruptionMode: 'mixWithOthers',
@@ -16,9 +19,9 @@ export function createExpoAudioService(): AudioService {
   }).catch(console.warn);
 
   const effectPlayers: Record<SoundEffect, AudioPlayer> = {
-    contact: createAudioPlayer(contactSound),
-    gearChange: createAudioPlayer(gearChangeSound),
-    star: createAudioPlayer(starSound),
+    contact: createAudioPlayer(contactSound, PLAYER_OPTIONS),
+    gearChange: createAudioPlayer(gearChangeSound, PLAYER_OPTIONS),
+    star: createAudioPlayer(starSound, PLAYER_OPTIONS),
   };
   const loopPlayers: Record<SoundLoop, AudioPlayer> = {
     engine: createLoopPlayer(engineSound),
@@ -35,9 +38,14 @@ export function createExpoAudioService(): AudioService {
         .catch(console.warn);
     },
     startLoops() {
-      for (const player of Object.values(loopPlayers)) {
-        player.volume = 0;
-        player.play();
+      try {
+        for (const player of Object.values(loopPlayers)) {
+          player.volume = 0;
+          player.play();
+        }
+      } catch (error) {
+        // iOS refuses the audio session during a phone call. The run continues without sound.
+        console.warn('Cannot start the sound loops', error);
       }
     },
     stopLoops() {
@@ -52,7 +60,7 @@ export function createExpoAudioService(): AudioService {
 
 /** The order matters: iOS applies the pitch mode in `setPlaybackRate` and copies it when looping. */
 function createLoopPlayer(source: number): AudioPlayer {
-  const player = createAudioPlayer(source);
+  const player = createAudioPlayer(source, PLAYER_OPTIONS);
   player.shouldCorrectPitch = false;
   player.setPlaybackRate(1);
   player.loop = true;

@@ -1,7 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,12 +19,18 @@ import { CrashState, StartupErrorScreen } from './ErrorScreens';
 import { Navigation } from './Navigation';
 import { getLanguageTag, useStartup } from './useStartup';
 
+void SplashScreen.preventAutoHideAsync();
+
 export function App({ services }: { services: Services }): ReactElement {
   const theme = useTheme();
   const [i18n] = useState(() => createI18n(getLanguageTag('system')));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const startup = useStartup(services, i18n);
   const isReady = startup.status !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.background }]}>

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADII.button,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, marginRight: 'auto' },
 });

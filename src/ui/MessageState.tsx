@@ -66,7 +66,11 @@ export function LoadingState(): ReactElement {
   const theme = useTheme();
   return (
     <View style={[layout.fill, layout.centered, { backgroundColor: theme.background }]}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={theme.accent} />
+      <ActivityIndicator
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={theme.accent}
+      />
     </View>
   );
 }

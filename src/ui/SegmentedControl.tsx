@@ -17,6 +17,8 @@ export interface ChoiceProps<Value> {
 }
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Without it, the segments share the full width of the parent. */
+  readonly minSegmentWidth?: number;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   formatOption,
   onChange,
+  minSegmentWidth,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme();
@@ -43,7 +46,10 @@ export function SegmentedControl<Value extends string | number>({
           aria-label={formatOption(option)}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.target}
+          style={[
+            styles.target,
+            minSegmentWidth === undefined ? layout.fill : { minWidth: minSegmentWidth },
+          ]}
         >
           <View style={[layout.centered, styles.segment, option === value && selectedStyle]}>
             <Text
@@ -62,6 +68,6 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { borderRadius: 14 },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: MIN_TOUCH_SIZE, padding: 3 },
+  target: { flexShrink: 1, padding: 3 },
   segment: { minHeight: MIN_TOUCH_SIZE - 6, paddingHorizontal: 8, borderRadius: 11 },
 });

@@ -25,7 +25,7 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.container, { paddingTop: insets.top + 12 }]}
     >

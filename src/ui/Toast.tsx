@@ -6,10 +6,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from './accessibility';
 import { PlateBadge, type IconGlyph } from './Icon';
 import { useScreenMargin } from './layout';
 import { ListRow } from './ListRow';
@@ -50,7 +51,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (message === null) return;
-    AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body}`);
+
     const timeoutId = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [message]);
@@ -67,6 +68,7 @@ function Toast({ color, icon, title, body }: ToastMessage): ReactElement {
   const inverseTheme = useTheme().isDark ? LIGHT_THEME : DARK_THEME;
   const insets = useSafeAreaInsets();
   const margin = useScreenMargin();
+  useAnnouncement(`${title}. ${body}`);
   const entranceStyle = useEntranceStyle(-24);
   return (
     <Animated.View

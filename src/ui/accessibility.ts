@@ -1,4 +1,5 @@
-import type { ViewProps } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, type ViewProps } from 'react-native';
 
 /** Returns the props that let a screen reader step a custom control up (1) and down (−1). */
 export function createAdjustableProps(
@@ -13,4 +14,9 @@ export function createAdjustableProps(
     onAccessibilityAction: ({ nativeEvent }) =>
       onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
   };
+}
+
+/** Has a running screen reader speak `text` whenever it changes. iOS has no live regions. */
+export function useAnnouncement(text: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { ViewLayout } from '../../components/drivingView/DrivingView';
@@ -13,6 +14,9 @@ const LANDSCAPE_INSTRUMENTS_WIDTH = 286;
 /** The target sign and the three round buttons. */
 const LANDSCAPE_TOOLBAR_WIDTH = 256;
 
+/** A drag that starts at the screen's edge is Android's back gesture. */
+const MIN_CONTROL_MARGIN = Platform.OS === 'android' ? 28 : 12;
+
 export interface DriveLayout extends ViewLayout {
   readonly isLandscape: boolean;
   /** The distance from the HUD to the edges of the screen. */
@@ -21,6 +25,8 @@ export interface DriveLayout extends ViewLayout {
     readonly paddingBottom: number;
     readonly paddingHorizontal: number;
   };
+  /** The further distance from the HUD's edges to the wheel and pedals. */
+  readonly controlsInset: number;
   readonly instrumentsWidth: number;
   readonly wheelSize: number;
   readonly brakeWidth: number;
@@ -34,7 +40,7 @@ export function computeDriveLayout(size: Size, insets: EdgeInsets): DriveLayout 
 }
 
 function computePortraitLayout({ width, height }: Size, insets: EdgeInsets): DriveLayout {
-  const scale = Math.min(width / 390, 1.25);
+  const scale = Math.min((width - 2 * MIN_CONTROL_MARGIN) / 366, 1.25);
   const margin = width > 500 ? 28 : 12;
   const padding = {
     paddingTop: insets.top + 10,
@@ -47,6 +53,7 @@ function computePortraitLayout({ width, height }: Size, insets: EdgeInsets): Dri
   return {
     isLandscape: false,
     padding,
+    controlsInset: Math.max(MIN_CONTROL_MARGIN - margin, 0),
     instrumentsWidth: Math.min(width - 2 * margin - MIN_TOUCH_SIZE - HUD_GAP, 400),
     wheelSize,
     brakeWidth: Math.round(96 * scale),
@@ -66,7 +73,7 @@ function computePortraitLayout({ width, height }: Size, insets: EdgeInsets): Dri
 
 function computeLandscapeLayout({ width, height }: Size, insets: EdgeInsets): DriveLayout {
   const scale = Math.min(height / 390, 1.3);
-  const margin = Math.max(insets.left, insets.right, 12) + 8;
+  const margin = Math.max(insets.left + 8, insets.right + 8, MIN_CONTROL_MARGIN);
   const padding = {
     paddingTop: insets.top + 10,
     paddingBottom: Math.max(insets.bottom, 16),
@@ -87,6 +94,7 @@ function computeLandscapeLayout({ width, height }: Size, insets: EdgeInsets): Dr
   return {
     isLandscape: true,
     padding,
+    controlsInset: 0,
     instrumentsWidth,
     wheelSize,
     brakeWidth: Math.round(96 * scale),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../ui/accessibility';
 import { layout } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -12,8 +13,9 @@ export function Caption({
   title,
   detail,
 }: Pick<Marker, 'badge' | 'title' | 'detail'>): ReactElement {
+  useAnnouncement(title);
   return (
-    <Row testID="replay-caption" aria-live="polite" gap={10} style={styles.caption}>
+    <Row testID="replay-caption" gap={10} style={styles.caption}>
       {badge}
       <View style={layout.shrink}>
         <Text preset="label" color={COLORS.neutral900}>

@@ -88,6 +88,7 @@ export function PlaybackPanel({
         <SegmentedControl
           label={t('replay.rate')}
           options={PLAYBACK_RATES}
+          minSegmentWidth={MIN_TOUCH_SIZE}
           value={rate}
           formatOption={(option) => `${formatDecimal(option)}×`}
           onChange={(value) => playback.store.setState({ rate: value })}

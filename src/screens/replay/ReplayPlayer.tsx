@@ -117,6 +117,7 @@ export function ReplayPlayer({
             <SegmentedControl
               label={t('view.camera')}
               options={CAMERA_MODES}
+              minSegmentWidth={66}
               value={cameraMode}
               formatOption={(mode) => t(`view.cameras.${mode}`)}
               onChange={setCameraMode}
@@ -157,7 +158,7 @@ function findPlaybackEndSec(recording: Recording, ghostRecording: Recording | nu
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_THEME.background },
   toolbar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  cameras: { flexShrink: 1, minWidth: 200, backgroundColor: COLORS.hudSurface },
+  cameras: { flexShrink: 1, backgroundColor: COLORS.hudSurface },
   caption: { paddingTop: 8, marginBottom: 'auto', maxWidth: 480, pointerEvents: 'none' },
   panel: {
     position: 'absolute',

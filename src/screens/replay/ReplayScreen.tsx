@@ -1,6 +1,7 @@
 import VideoOffIcon from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useRunSelector } from '../../state/run/useRun';
 import { useStoredReplay } from '../../state/useAttempts';
@@ -8,11 +9,20 @@ import { Button } from '../../ui/Button';
 import { LoadingState, MessageState, WarningSign } from '../../ui/MessageState';
 import { CourseGate } from '../CourseGate';
 import { NotFoundScreen } from '../NotFoundScreen';
-import { useStackNavigation, type StackScreenProps } from '../routes';
+import { useStackNavigation, type StackRoutes, type StackScreenProps } from '../routes';
 import { AttemptReplay } from './AttemptReplay';
 import { DemonstrationReplay } from './DemonstrationReplay';
 
-export function ReplayScreen({ route: { params } }: StackScreenProps<'Replay'>): ReactElement {
+export function ReplayScreen({ route }: StackScreenProps<'Replay'>): ReactElement {
+  // On iOS this modal takes the root view out of the window, which freezes the root's insets.
+  return (
+    <SafeAreaProvider>
+      <ReplaySource params={route.params} />
+    </SafeAreaProvider>
+  );
+}
+
+function ReplaySource({ params }: { params: StackRoutes['Replay'] }): ReactElement {
   switch (params.source) {
     case 'result':
       return <ResultReplay />;

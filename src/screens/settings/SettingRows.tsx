@@ -29,7 +29,7 @@ export function ChoiceRow<Value extends string>({
 }: ChoiceProps<Value> & Pick<BadgeProps, 'icon'>): ReactElement {
   return (
     <ListRow leading={<PlateBadge icon={icon} color="blue" />} title={choice.label}>
-      <SegmentedControl {...choice} style={styles.choice} />
+      <SegmentedControl {...choice} minSegmentWidth={66} />
     </ListRow>
   );
 }
@@ -91,8 +91,8 @@ export function SliderRow({
       </ListRow>
       <Slider
         testID={`${name}-slider`}
-        aria-label={title}
-        aria-valuetext={formatValue(value)}
+        accessibilityLabel={title}
+        accessibilityValue={{ text: formatValue(value) }}
         tapToSeek
         value={value}
         minimumValue={min}
@@ -140,6 +140,5 @@ export function LanguageRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  choice: { minWidth: 132 },
   slider: { height: MIN_TOUCH_SIZE, marginTop: -10, marginLeft: 56, marginRight: 14 },
 });

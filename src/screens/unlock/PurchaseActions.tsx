@@ -95,7 +95,7 @@ function PriceRow(): ReactElement {
       {product ? (
         <Text preset="counter">{product.displayPrice}</Text>
       ) : (
-        <ActivityIndicator aria-label={t('unlock.loadingPrice')} color={theme.accent} />
+        <ActivityIndicator accessibilityLabel={t('unlock.loadingPrice')} color={theme.accent} />
       )}
     </Row>
   );

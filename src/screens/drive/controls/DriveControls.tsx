@@ -12,10 +12,12 @@ export function DriveControls({
   driveLayout,
   children,
 }: PropsWithChildren<{ driveLayout: DriveLayout }>): ReactElement {
-  const { wheelSize, brakeWidth, acceleratorWidth } = driveLayout;
+  const { controlsInset, wheelSize, brakeWidth, acceleratorWidth } = driveLayout;
   const flexDirection = useSetting('leftHanded') ? 'row-reverse' : 'row';
   return (
-    <View style={[styles.group, styles.controls, { flexDirection }]}>
+    <View
+      style={[styles.group, styles.controls, { flexDirection, marginHorizontal: controlsInset }]}
+    >
       <SteeringWheel size={wheelSize} />
       {children}
       <View style={[styles.group, { flexDirection }]}>

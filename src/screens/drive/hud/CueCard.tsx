@@ -9,6 +9,7 @@ import { useFormatters } from '../../../components/useFormatters';
 import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../../core/vehicle/steering';
 import type { CueAction } from '../../../guidance/cues/cue';
 import { useRunActor } from '../../../state/run/useRun';
+import { useAnnouncement } from '../../../ui/accessibility';
 import { Icon, PlateBadge } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { TapButton } from '../../../ui/TapButton';
@@ -108,11 +109,14 @@ function Instruction({ action }: { action: Exclude<CueAction, 'offPath'> }): Rea
   }
 
   const actionKey = action === 'go' && gear === 'R' ? 'reverse' : action;
+  const text =
+    pendingMarkDeg === null
+      ? t(`cues.actions.${actionKey}`, { gear })
+      : describeMark(pendingMarkDeg);
+  useAnnouncement(text);
   return (
-    <Text testID="cue-instruction" aria-live="polite" preset="bodyBold" color={COLORS.neutral900}>
-      {pendingMarkDeg === null
-        ? t(`cues.actions.${actionKey}`, { gear })
-        : describeMark(pendingMarkDeg)}
+    <Text testID="cue-instruction" preset="bodyBold" color={COLORS.neutral900}>
+      {text}
     </Text>
   );
 }

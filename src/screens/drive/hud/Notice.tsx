@@ -10,6 +10,7 @@ import { useFormatters } from '../../../components/useFormatters';
 import { findNearGoalViolation } from '../../../core/simulation/goal';
 import { GOAL_WAIT_TICK_COUNT } from '../../../core/simulation/outcome';
 import { getRunTimeSec } from '../../../core/simulation/simulationState';
+import { useAnnouncement } from '../../../ui/accessibility';
 import { hudStyles } from '../../../ui/hudStyles';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
@@ -72,8 +73,9 @@ export function Notice(): ReactElement | null {
 }
 
 function NoticePanel({ text, children }: PropsWithChildren<{ text: string }>): ReactElement {
+  useAnnouncement(text);
   return (
-    <Row role="alert" gap={7} style={[hudStyles.panel, styles.panel]}>
+    <Row gap={7} style={[hudStyles.panel, styles.panel]}>
       {children}
       <Text testID="hud-notice" preset="label" style={layout.shrink}>
         {text}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRunTimeSec } from '../../../core/simulation/simulationState';
 import { findNextLight, getLightPhase } from '../../../core/simulation/trafficLights';
+import { useAnnouncement } from '../../../ui/accessibility';
 import { hudStyles } from '../../../ui/hudStyles';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
@@ -33,7 +34,7 @@ export function StatusChips(): ReactElement {
   });
 
   return (
-    <View aria-live="polite" style={styles.chips}>
+    <View style={styles.chips}>
       {lightPhase !== null && (
         <Chip testID="hud-light" label={t(`drive.lights.${lightPhase}`)}>
           <Row gap={3}>
@@ -65,6 +66,7 @@ function Chip({
   label,
   children,
 }: PropsWithChildren<{ testID: string; label: string }>): ReactElement {
+  useAnnouncement(label);
   return (
     <Row gap={7} style={[hudStyles.panel, styles.chip]}>
       {children}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { roundToQuarterTurnDeg } from '../../../components/formatting';
 import { useFormatters } from '../../../components/useFormatters';
 import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../../core/vehicle/steering';
+import { useAnnouncement } from '../../../ui/accessibility';
 import { hudStyles } from '../../../ui/hudStyles';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -23,6 +24,7 @@ export function SteeringGauge(): ReactElement {
   const angleDeg = useHud(({ state }) =>
     roundToQuarterTurnDeg(state.vehicle.steeringWheelAngleDeg),
   );
+  useAnnouncement(formatSteering(angleDeg));
   const markDeg = useHud(getSteeringMarkDeg);
   const fill = {
     left: toTrackPosition(Math.max(angleDeg, 0)),
@@ -30,7 +32,7 @@ export function SteeringGauge(): ReactElement {
   };
   return (
     <View style={[hudStyles.panel, layout.centered, styles.gauge]}>
-      <Text testID="hud-steering" aria-live="polite" preset="label">
+      <Text testID="hud-steering" preset="label">
         {formatSteering(angleDeg)}
       </Text>
       <View style={styles.track}>
