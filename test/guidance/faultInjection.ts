@@ -21,8 +21,8 @@ import { predictRouteProgress } from '../../src/guidance/route';
 import { driveRun, hasContact, type Run } from './drive';
 import type { Random } from './random';
 
-/** A drive that gets this far beyond its faulty manoeuvre has survived the fault. */
-const SURVIVAL_DISTANCE_M = 15;
+/** A drive that gets this far beyond its faulty manoeuvre has not failed. */
+const SUCCESS_DISTANCE_M = 15;
 
 /** How a drive of one manoeuvre differs from the reference path. */
 export interface DrivingErrors {
@@ -133,9 +133,9 @@ export function driveWithErrors(
   };
   if ((initialState.proximity?.clearanceM ?? Infinity) < 0.05) return null;
 
-  const survivalM = faultySegments.reduce(
+  const successOdometerM = faultySegments.reduce(
     (sum, { lengthM }) => sum + Math.abs(lengthM),
-    SURVIVAL_DISTANCE_M,
+    SUCCESS_DISTANCE_M,
   );
   const driver = createSegmentFollower(
     [...faultySegments, ...segments.slice(endIndex)],
@@ -143,10 +143,10 @@ export function driveWithErrors(
   );
   const run = driveRun(context, driver, {
     initialState,
-    shouldStop: (state) => hasContact(state) || state.odometerM > survivalM,
+    shouldStop: (state) => hasContact(state) || state.odometerM > successOdometerM,
   });
   const { outcome, odometerM } = run.finalState;
-  return { ...run, hasFailed: outcome?.status !== 'completed' && odometerM <= survivalM };
+  return { ...run, hasFailed: outcome?.status !== 'completed' && odometerM <= successOdometerM };
 }
 
 /** A run that stopped without an outcome counts as failed, as it would at its time limit. */

@@ -14,16 +14,16 @@ import type { Random } from './random';
  * Returns standing cars, each after one to five random moves from a random moment of the
  * demonstration. A move has any gear and steering, and ends after 1 to 8 m or at a contact.
  */
-export function sampleStrayStates(
+export function sampleRandomStates(
   context: SimulationContext,
   count: number,
   random: Random,
 ): SimulationState[] {
   const { recording } = runGenerator(recordDemonstration(context));
-  return Array.from({ length: count }, () => sampleStrayState(context, recording, random));
+  return Array.from({ length: count }, () => sampleRandomState(context, recording, random));
 }
 
-function sampleStrayState(
+function sampleRandomState(
   context: SimulationContext,
   demonstration: Recording,
   random: Random,
@@ -46,7 +46,7 @@ function sampleStrayState(
       initialState: state,
       shouldStop: (current) => hasContact(current) || current.odometerM >= endOdometerM,
     });
-    state = stopCar(context, finalState);
+    state = createStoppedState(context, finalState);
   }
   return state;
 }
@@ -54,7 +54,10 @@ function sampleStrayState(
 /**
  * Resets the detectors too, so that even a contact with the obstacle that the car touches counts.
  */
-export function stopCar(context: SimulationContext, state: SimulationState): SimulationState {
+export function createStoppedState(
+  context: SimulationContext,
+  state: SimulationState,
+): SimulationState {
   const vehicle = { ...state.vehicle, speedMps: 0, throttle: 0 };
   return extendTimeLimit(context, {
     ...state,

@@ -16,7 +16,7 @@ import type { Random } from './random';
 
 /** A learner whom the cue still tells to steer adjusts the wheel again after this time. */
 const STEERING_RETRY_TICK_COUNT = 2 * TICKS_PER_SEC;
-const FRAME_RATES = [10, 30, 60, 120];
+const FRAME_RATES_HZ = [10, 30, 60, 120];
 
 export interface CuedRun extends Run {
   /** The cue on the screen in each tick. */
@@ -38,14 +38,14 @@ export function driveByCues(
   }: CuedRunOptions = {},
 ): CuedRun {
   const selectCue = createCueSelector(context, path, initialState);
-  const obeyCue = createLearner(random);
+  const computeInput = createLearner(random);
   const reactionTickCount = Math.round(random.sampleUniform(0.3, 0.8) * TICKS_PER_SEC);
-  const ticksPerFrame = TICKS_PER_SEC / random.pickItem(FRAME_RATES);
+  const ticksPerFrame = TICKS_PER_SEC / random.pickItem(FRAME_RATES_HZ);
   const cues: Cue[] = [];
 
   const driver = (state: SimulationState): ControlInput => {
     cues.push(cues.length % ticksPerFrame === 0 ? selectCue(state) : cues[cues.length - 1]);
-    return obeyCue(cues[Math.max(0, cues.length - 1 - reactionTickCount)], state.vehicle);
+    return computeInput(cues[Math.max(0, cues.length - 1 - reactionTickCount)], state.vehicle);
   };
   return { ...driveRun(context, driver, { initialState, shouldStop: hasContact }), cues };
 }

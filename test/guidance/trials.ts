@@ -7,7 +7,7 @@ import { planRecoveryPath } from '../../src/guidance/planner/planRecoveryPath';
 import { createContext, isCleanCompletion, runGenerator } from './drive';
 import { addFault, diagnoseEndedRun, driveWithErrors, sampleFault } from './faultInjection';
 import type { Random } from './random';
-import { sampleStrayStates } from './randomDriving';
+import { sampleRandomStates } from './randomDriving';
 import { driveByCues } from './simulatedLearner';
 
 export interface FaultTrial {
@@ -43,7 +43,7 @@ export function runRecoveryTrials(
   random: Random,
 ): RecoveryTrial[] {
   return splitByTrafficSide(courseId, poseCount, (context, count) =>
-    sampleStrayStates(context, count, random).map((state) => ({
+    sampleRandomStates(context, count, random).map((state) => ({
       context,
       state,
       path: runGenerator(planRecoveryPath(context, state)),

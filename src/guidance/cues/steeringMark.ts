@@ -30,14 +30,14 @@ export function updateSteeringMark(
 ): SteeringMark {
   if (mark?.segment !== segment) return createMark(segment.steeringWheelAngleDeg, segment, state);
   if (state.vehicle.speedMps === 0 || getRunTimeSec(state) < mark.heldUntilSec) return mark;
-  if (isAboutToEnd(segment, state.vehicle)) return mark;
+  if (isNearSegmentEnd(segment, state.vehicle)) return mark;
   const commandDeg = computeCommandDeg(segment, state.vehicle);
   const isClose = Math.abs(commandDeg - mark.angleDeg) < HYSTERESIS_DEG;
   return isClose ? mark : createMark(commandDeg, segment, state);
 }
 
 /** Tells whether the next segment would replace a new mark before the learner could use it. */
-function isAboutToEnd(segment: CueSegment, { pose, speedMps }: VehicleState): boolean {
+function isNearSegmentEnd(segment: CueSegment, { pose, speedMps }: VehicleState): boolean {
   const leadM = computeSteeringLeadM(
     speedMps,
     segment.targetPace === 'stop' ? 0 : segment.steeringChangeDeg,

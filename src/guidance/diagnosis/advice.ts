@@ -17,11 +17,11 @@ export function createAdvice(deviation: Deviation, counterfactual: Counterfactua
   return { ...advice, correctionM: findCorrectionM(deviation), counterfactual };
 }
 
-function findCorrectionM({ fault, cause, remedy }: Deviation): number | null {
+function findCorrectionM({ fault, cause, adjustment }: Deviation): number | null {
   // If the failure came before the steering, how late the learner would have steered is unknown.
   const isUnknown =
     cause.odometerM === 0 && (fault === 'turnedLate' || fault === 'counterSteeredLate');
-  if (isUnknown || !('shift' in remedy)) return null;
-  const correctionM = measureCorrectionM(remedy.shift);
+  if (isUnknown || !('shift' in adjustment)) return null;
+  const correctionM = measureCorrectionM(adjustment.shift);
   return correctionM <= MAX_CORRECTION_M ? correctionM : null;
 }

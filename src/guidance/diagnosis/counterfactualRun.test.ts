@@ -13,7 +13,11 @@ function recordRuns(courseId: string, script: string) {
   const diagnosis = diagnoseEndedRun(context, run);
   assert(diagnosis !== null);
   const recording = run.getRecording();
-  return { context, recording, ghost: recordCounterfactualRun(context, recording, diagnosis) };
+  return {
+    context,
+    recording,
+    counterfactualRun: recordCounterfactualRun(context, recording, diagnosis),
+  };
 }
 
 describe.each([
@@ -23,16 +27,16 @@ describe.each([
   ['a late second lock', 'parallel-parking', '11@0 -1.5@0 -2.59@-540 -1.84@0 -2.59@540'],
   ['a close start', 'parallel-parking', '4@-90 4@90 3@0 -1.5@0 -2.59@-540 -1.34@0 -2.59@540'],
 ])('the counterfactual run of %s', (_, courseId, script) => {
-  const { context, recording, ghost } = recordRuns(courseId, script);
+  const { context, recording, counterfactualRun } = recordRuns(courseId, script);
   const { goal } = context.course;
-  assert(ghost !== null && goal !== null);
+  assert(counterfactualRun !== null && goal !== null);
   const poses = Array.from(
-    { length: countReplayFrames(ghost) },
-    (__, index) => readReplayFrame(ghost, index).pose,
+    { length: countReplayFrames(counterfactualRun) },
+    (__, index) => readReplayFrame(counterfactualRun, index).pose,
   );
 
   test('matches the recording before the mistake', () => {
-    expect(sampleRecording(ghost, 3)).toEqual(sampleRecording(recording, 3));
+    expect(sampleRecording(counterfactualRun, 3)).toEqual(sampleRecording(recording, 3));
   });
 
   test('moves without jumps', () => {
@@ -51,5 +55,5 @@ describe.each([
 });
 
 test('general advice has no counterfactual run', () => {
-  expect(recordRuns('first-lesson', '2@540 8@0').ghost).toBeNull();
+  expect(recordRuns('first-lesson', '2@540 8@0').counterfactualRun).toBeNull();
 });

@@ -25,10 +25,10 @@ export type Shift = Pick<Counterfactual, 'forwardM' | 'leftM' | 'curvaturePerM'>
 export interface Deviation {
   readonly fault: Fault;
   /** In units of its kind. */
-  readonly size: number;
+  readonly magnitude: number;
   readonly cause: TraceSample;
   /** Either the displacement at `cause` that undoes it, or the turn to drive from there instead. */
-  readonly remedy: { readonly shift: Shift } | { readonly turn: PositionedSegment };
+  readonly adjustment: { readonly shift: Shift } | { readonly turn: PositionedSegment };
 }
 
 /**
@@ -48,8 +48,8 @@ export function measureDeviations(
     ]),
     ...turns.slice(1).map((turn, index) => measureLink(segments, turns[index], turn)),
   ]
-    .filter((deviation): deviation is Deviation => deviation !== null && deviation.size >= 1)
-    .sort((first, second) => second.size - first.size);
+    .filter((deviation): deviation is Deviation => deviation !== null && deviation.magnitude >= 1)
+    .sort((first, second) => second.magnitude - first.magnitude);
 }
 
 /**
@@ -63,9 +63,9 @@ export function createTimingDeviation(
 ): Deviation {
   return {
     fault: lateM < 0 ? earlyFault : lateFault,
-    size: Math.abs(lateM) / DISTANCE_UNIT_M,
+    magnitude: Math.abs(lateM) / DISTANCE_UNIT_M,
     cause,
-    remedy: {
+    adjustment: {
       shift: { forwardM: roundCorrection(-lateM * Math.sign(lengthM)), leftM: 0, curvaturePerM },
     },
   };
@@ -106,9 +106,9 @@ function createOffsetDeviation(
   );
   return {
     fault,
-    size: Math.hypot(offset.forwardM, offset.leftM) / DISTANCE_UNIT_M,
+    magnitude: Math.hypot(offset.forwardM, offset.leftM) / DISTANCE_UNIT_M,
     cause,
-    remedy: { shift: { ...toLocalPoint(pose, correctedPoint), curvaturePerM: 0 } },
+    adjustment: { shift: { ...toLocalPoint(pose, correctedPoint), curvaturePerM: 0 } },
   };
 }
 
@@ -117,9 +117,9 @@ function measureLock(segment: PositionedSegment, turn: DrivenTurn): Deviation {
   const sameSideFault = lockRatio < 1 ? 'insufficientLock' : 'excessiveLock';
   return {
     fault: lockRatio < 0 ? 'oppositeLock' : sameSideFault,
-    size: Math.abs(lockRatio - 1) / LOCK_UNIT_RATIO,
+    magnitude: Math.abs(lockRatio - 1) / LOCK_UNIT_RATIO,
     cause: turn.start,
-    remedy: { turn: segment },
+    adjustment: { turn: segment },
   };
 }
 
@@ -147,12 +147,12 @@ function measureTurnEnd(
     );
   }
   // A reaction to an earlier deviation ranks below any other.
-  const maxSize = isSteeringBackToPath(segment, turn.end.vehicle.pose) ? 1 : Infinity;
+  const maxMagnitude = isSteeringBackToPath(segment, turn.end.vehicle.pose) ? 1 : Infinity;
   return {
     fault: lateM < 0 ? 'unwoundEarly' : 'unwoundLate',
-    size: Math.min(Math.abs(headingErrorRad) / HEADING_UNIT_RAD, maxSize),
+    magnitude: Math.min(Math.abs(headingErrorRad) / HEADING_UNIT_RAD, maxMagnitude),
     cause: turn.start,
-    remedy: { turn: segment },
+    adjustment: { turn: segment },
   };
 }
 

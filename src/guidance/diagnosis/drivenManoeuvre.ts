@@ -24,9 +24,9 @@ export function listRecentManoeuvres(
   segments: readonly PositionedSegment[],
 ): DrivenManoeuvre[] {
   const { pose } = trace[trace.length - 1].vehicle;
-  const reachM = MAX_CAUSE_DISTANCE_M - trace[0].odometerM;
+  const searchRadiusM = MAX_CAUSE_DISTANCE_M - trace[0].odometerM;
   return groupTurnIndexes(segments)
-    .filter(([firstIndex]) => measureDistanceM(segments[firstIndex].start, pose) <= reachM)
+    .filter(([firstIndex]) => measureDistanceM(segments[firstIndex].start, pose) <= searchRadiusM)
     .map((turnIndexes) => {
       const turnRad =
         segments[turnIndexes[turnIndexes.length - 1]].end.heading -

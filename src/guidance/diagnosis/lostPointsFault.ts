@@ -7,7 +7,7 @@ import { listExtraCorrections } from '../corrections';
 import { createGeneralAdvice, type Advice } from './advice';
 
 /**
- * Returns the advice for the habit that cost the most points, or `null` when none did. A free drive
+ * Returns the advice for the fault that cost the most points, or `null` when none did. A free drive
  * has no score, so only its braking and steering count.
  */
 export function findLostPointsFault(
@@ -30,14 +30,16 @@ export function findLostPointsFault(
   const isTimed = !course.freeDrive && summary.status === 'completed';
 
   // In order of importance, which decides a tie.
-  const habits: { fault: Fault; subScore: number; timeSec?: number }[] = [
+  const categories: { fault: Fault; subScore: number; timeSec?: number }[] = [
     { fault: 'harshBraking', subScore: score.scoreBraking, timeSec: harshBrakes.at(0)?.t },
     { fault: 'extraCorrections', subScore: score.scoreCorrections, timeSec: corrections.at(0)?.t },
     { fault: 'jerkySteering', subScore: score.scoreSmooth, timeSec: steeringJerks.at(0)?.t },
     { fault: 'tooSlow', subScore: isTimed ? summary.scoreTime : MAX_SUB_SCORE },
   ];
-  const worst = habits.reduce((min, habit) => (habit.subScore < min.subScore ? habit : min));
-  return worst.subScore < MAX_SUB_SCORE
-    ? createGeneralAdvice(worst.fault, worst.timeSec ?? null)
+  const lowest = categories.reduce((min, category) =>
+    category.subScore < min.subScore ? category : min,
+  );
+  return lowest.subScore < MAX_SUB_SCORE
+    ? createGeneralAdvice(lowest.fault, lowest.timeSec ?? null)
     : null;
 }

@@ -6,12 +6,12 @@ import { findSampleBefore, type Trace } from '../trace';
 import { createAdvice, createGeneralAdvice, type Advice } from './advice';
 import { measureDeviations, type Deviation } from './deviations';
 import { listRecentManoeuvres, type DrivenManoeuvre } from './drivenManoeuvre';
-import { canFinish, relievesContact, verifyAdvice } from './verifyAdvice';
+import { canFinish, avoidsContact, verifyAdvice } from './verifyAdvice';
 
 /** At this multiple of a turn's speed, late steering comes from the speed. */
 const OVERSPEED_FACTOR = 2;
 const MIN_OVERSPEED_KMH = 6;
-const LARGE_DEVIATION_SIZE = 3;
+const LARGE_DEVIATION_MAGNITUDE = 3;
 const LATE_STEERING_FAULTS: readonly Fault[] = ['turnedLate', 'insufficientLock', 'unwoundLate'];
 
 /**
@@ -23,9 +23,9 @@ export function findMethodFault(route: Route, trace: Trace, endsInContact: boole
     measureDeviations(route.segments, manoeuvre).map((deviation) => ({ manoeuvre, deviation })),
   );
   for (const { manoeuvre, deviation } of candidates) {
-    if (isHarmless(route, manoeuvre, deviation)) continue;
+    if (isUnrelatedToFailure(route, manoeuvre, deviation)) continue;
     const counterfactual = findCounterfactual(route, trace, manoeuvre, deviation);
-    if (counterfactual === null && !(endsInContact && relievesContact(route, trace, deviation))) {
+    if (counterfactual === null && !(endsInContact && avoidsContact(route, trace, deviation))) {
       continue;
     }
     if (isCausedBySpeed(route, manoeuvre, deviation)) {
@@ -38,10 +38,16 @@ export function findMethodFault(route: Route, trace: Trace, endsInContact: boole
 }
 
 /** A small deviation that left the manoeuvre intact is not the cause of a failure well after it. */
-function isHarmless(route: Route, { turns }: DrivenManoeuvre, { size }: Deviation): boolean {
+function isUnrelatedToFailure(
+  route: Route,
+  { turns }: DrivenManoeuvre,
+  { magnitude }: Deviation,
+): boolean {
   const { end } = turns[turns.length - 1];
   return (
-    size < LARGE_DEVIATION_SIZE && end.odometerM < -BODY_LENGTH_M && canFinish(route, end.vehicle)
+    magnitude < LARGE_DEVIATION_MAGNITUDE &&
+    end.odometerM < -BODY_LENGTH_M &&
+    canFinish(route, end.vehicle)
   );
 }
 
@@ -51,7 +57,7 @@ function findCounterfactual(
   { turns }: DrivenManoeuvre,
   deviation: Deviation,
 ): Counterfactual | null {
-  if ('turn' in deviation.remedy) return verifyAdvice(route, trace, deviation, deviation.cause);
+  if ('turn' in deviation.adjustment) return verifyAdvice(route, trace, deviation, deviation.cause);
   const { end } = turns[turns.length - 1];
   // Steering after the manoeuvre can be a reaction to the deviation, so try without it too.
   return (
@@ -73,10 +79,10 @@ function isCausedBySpeed(
 }
 
 /** A learner cannot turn sooner than the gear change, and has to go further before it instead. */
-function followsEarlyGearChange(trace: Trace, { fault, cause, remedy }: Deviation): boolean {
-  if (fault !== 'turnedLate' || !('shift' in remedy)) return false;
+function followsEarlyGearChange(trace: Trace, { fault, cause, adjustment }: Deviation): boolean {
+  if (fault !== 'turnedLate' || !('shift' in adjustment)) return false;
   return (
-    findSampleBefore(trace, cause, Math.abs(remedy.shift.forwardM) / 2).vehicle.gear !==
+    findSampleBefore(trace, cause, Math.abs(adjustment.shift.forwardM) / 2).vehicle.gear !==
     cause.vehicle.gear
   );
 }

@@ -20,7 +20,7 @@ export function findStoppingFault(route: Route, trace: Trace): Advice | null {
 
   const lateM = -measurePathError(segment, end.vehicle.pose).remainingM;
   const deviation = createTimingDeviation(['stoppedEarly', 'stoppedLate'], lateM, end, segment);
-  if (deviation.size < 1 || Math.abs(lateM) > MAX_STOPPING_ERROR_M) return null;
+  if (deviation.magnitude < 1 || Math.abs(lateM) > MAX_STOPPING_ERROR_M) return null;
   const counterfactual = verifyAdvice(route, trace, deviation, end);
   return counterfactual && createAdvice(deviation, counterfactual);
 }

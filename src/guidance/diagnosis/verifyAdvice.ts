@@ -14,7 +14,7 @@ import type { Deviation } from './deviations';
 const LATERAL_SHIFT_LENGTH_M = 6;
 /** It gains or loses its lead over this multiple of that lead. */
 const FORWARD_SHIFT_LENGTH_FACTOR = 1.5;
-const RELIEF_CLEARANCE_M = 0.08;
+const AVOIDANCE_CLEARANCE_M = 0.08;
 const TURN_SAMPLE_SPACING_M = 0.2;
 
 /**
@@ -24,10 +24,10 @@ const TURN_SAMPLE_SPACING_M = 0.2;
 export function verifyAdvice(
   route: Route,
   trace: Trace,
-  { cause, remedy }: Deviation,
+  { cause, adjustment }: Deviation,
   handover: TraceSample,
 ): Counterfactual | null {
-  const shift = 'shift' in remedy ? remedy.shift : NO_SHIFT;
+  const shift = 'shift' in adjustment ? adjustment.shift : NO_SHIFT;
   const transformPose = createShiftTransform(cause.vehicle.pose, shift);
   const poses = trace
     .slice(trace.indexOf(cause), trace.indexOf(handover) + 1)
@@ -50,18 +50,25 @@ export function verifyAdvice(
 }
 
 /** Tells whether undoing `deviation` moves the car away from the contact that ends `trace`. */
-export function relievesContact(route: Route, trace: Trace, { cause, remedy }: Deviation): boolean {
+export function avoidsContact(
+  route: Route,
+  trace: Trace,
+  { cause, adjustment }: Deviation,
+): boolean {
   const start = cause.vehicle.pose;
-  if ('shift' in remedy) {
-    const pose = createShiftTransform(start, remedy.shift)(trace[trace.length - 1].vehicle.pose);
-    return isClear(route, [pose], RELIEF_CLEARANCE_M);
+  if ('shift' in adjustment) {
+    const pose = createShiftTransform(
+      start,
+      adjustment.shift,
+    )(trace[trace.length - 1].vehicle.pose);
+    return isClear(route, [pose], AVOIDANCE_CLEARANCE_M);
   }
-  const { turn } = remedy;
+  const { turn } = adjustment;
   const lengthM = turn.lengthM - wrapAngle(start.heading - turn.start.heading) / turn.curvaturePerM;
   return isClear(
     route,
     sampleSegment({ ...turn, start, lengthM }, TURN_SAMPLE_SPACING_M),
-    RELIEF_CLEARANCE_M,
+    AVOIDANCE_CLEARANCE_M,
   );
 }
 

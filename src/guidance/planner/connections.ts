@@ -17,38 +17,38 @@ export function listConnections(
 ): Arc[][] {
   const { forwardM, leftM } = toLocalPoint(start, goal);
   const goalHeading = goal.heading - start.heading;
-  const createTurn = (side: number, turnRad: number): Arc => ({
-    lengthM: wrapAngle(turnRad) * side * radiusM,
-    steeringWheelAngleDeg: side * lockDeg,
+  const createTurn = (sideSign: number, turnRad: number): Arc => ({
+    lengthM: wrapAngle(turnRad) * sideSign * radiusM,
+    steeringWheelAngleDeg: sideSign * lockDeg,
   });
 
   const connections: Arc[][] = [];
-  for (const firstSide of SIGNS) {
-    for (const lastSide of SIGNS) {
+  for (const firstSideSign of SIGNS) {
+    for (const lastSideSign of SIGNS) {
       // The vector from the center of the first turn to the center of the last.
-      const deltaX = forwardM - lastSide * radiusM * Math.sin(goalHeading);
-      const deltaY = leftM + (lastSide * Math.cos(goalHeading) - firstSide) * radiusM;
+      const deltaX = forwardM - lastSideSign * radiusM * Math.sin(goalHeading);
+      const deltaY = leftM + (lastSideSign * Math.cos(goalHeading) - firstSideSign) * radiusM;
       const distanceM = Math.hypot(deltaX, deltaY);
-      const direction = Math.atan2(deltaY, deltaX);
-      const offsetM = (lastSide - firstSide) * radiusM;
+      const directionRad = Math.atan2(deltaY, deltaX);
+      const offsetM = (lastSideSign - firstSideSign) * radiusM;
 
       for (const sign of SIGNS) {
         if (distanceM >= Math.abs(offsetM)) {
           const lengthM = sign * Math.sqrt(distanceM * distanceM - offsetM * offsetM);
-          const lineHeading = direction - Math.atan2(offsetM, lengthM);
+          const lineHeading = directionRad - Math.atan2(offsetM, lengthM);
           connections.push([
-            createTurn(firstSide, lineHeading),
+            createTurn(firstSideSign, lineHeading),
             { lengthM, steeringWheelAngleDeg: 0 },
-            createTurn(lastSide, goalHeading - lineHeading),
+            createTurn(lastSideSign, goalHeading - lineHeading),
           ]);
         }
-        if (firstSide === lastSide && distanceM <= 4 * radiusM) {
-          const middleHeading = sign > 0 ? direction : direction + Math.PI;
-          const halfTurnRad = -sign * firstSide * Math.asin(distanceM / (4 * radiusM));
+        if (firstSideSign === lastSideSign && distanceM <= 4 * radiusM) {
+          const middleHeading = sign > 0 ? directionRad : directionRad + Math.PI;
+          const halfTurnRad = -sign * firstSideSign * Math.asin(distanceM / (4 * radiusM));
           connections.push([
-            createTurn(firstSide, middleHeading - halfTurnRad),
-            createTurn(-firstSide, 2 * halfTurnRad),
-            createTurn(lastSide, goalHeading - middleHeading - halfTurnRad),
+            createTurn(firstSideSign, middleHeading - halfTurnRad),
+            createTurn(-firstSideSign, 2 * halfTurnRad),
+            createTurn(lastSideSign, goalHeading - middleHeading - halfTurnRad),
           ]);
         }
       }

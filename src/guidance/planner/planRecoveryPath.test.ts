@@ -8,7 +8,7 @@ import {
   runGenerator,
 } from '../../../test/guidance/drive';
 import { createRandom } from '../../../test/guidance/random';
-import { canFollowPath, stopCar } from '../../../test/guidance/randomDriving';
+import { canFollowPath, createStoppedState } from '../../../test/guidance/randomDriving';
 import { driveByCues } from '../../../test/guidance/simulatedLearner';
 import { runRecoveryTrials } from '../../../test/guidance/trials';
 import { createInitialState, createSimulationContext } from '../../core/simulation/simulationState';
@@ -20,7 +20,7 @@ const LATE_CRANK_TURN = '7@0 5.83@540';
 
 function planAfterScript(courseId: string, script: string) {
   const context = createContext(courseId);
-  const state = stopCar(context, driveScript(context, script).finalState);
+  const state = createStoppedState(context, driveScript(context, script).finalState);
   const path = runGenerator(planRecoveryPath(context, state));
   assert(path !== null);
   return { context, state, path };

@@ -38,7 +38,7 @@ export function listRejoinTargets(
   route: Route,
   { vehicle, progress }: SimulationState,
 ): RejoinTarget[] {
-  return listOpenPoints(route, progress.nextCheckpointIndex)
+  return listEligiblePoints(route, progress.nextCheckpointIndex)
     .map((point) => ({ point, distanceM: measureDistanceM(point.pose, vehicle.pose) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .slice(0, MAX_TARGET_COUNT)
@@ -47,10 +47,10 @@ export function listRejoinTargets(
 
 /** Returns a target at `pose` if the car can end the run there with room for error. */
 export function findGoalTarget({ goal }: Route, pose: Pose): RejoinTarget | null {
-  return isWellInGoal(goal, pose) ? { pose, remainingArcs: [], remainingCost: 0 } : null;
+  return isInGoalWithMargin(goal, pose) ? { pose, remainingArcs: [], remainingCost: 0 } : null;
 }
 
-function isWellInGoal(goal: Goal, pose: Pose): boolean {
+function isInGoalWithMargin(goal: Goal, pose: Pose): boolean {
   const innerGoal = {
     ...goal,
     w: goal.w - 2 * GOAL_SIDE_MARGIN_M,
@@ -81,17 +81,17 @@ function createRejoinTarget(
 }
 
 /** Returns the points that skip no checkpoint, and go back by at most one. */
-function listOpenPoints(route: Route, nextCheckpointIndex: number): ReferencePoint[] {
+function listEligiblePoints(route: Route, nextCheckpointIndex: number): ReferencePoint[] {
   const checkpoint = route.course.checkpoints.at(nextCheckpointIndex);
   const points: ReferencePoint[] = [];
   let progress = INITIAL_ROUTE_PROGRESS;
   for (const point of [...listPathPoints(route), ...listGoalPoints(route)]) {
     progress = updateRouteProgress(route.course, progress, createVehicleState(point.pose));
-    const lead = progress.nextCheckpointIndex - nextCheckpointIndex;
+    const checkpointOffset = progress.nextCheckpointIndex - nextCheckpointIndex;
     const isInCheckpoint =
       checkpoint !== undefined &&
       measureDistanceM(checkpoint, point.pose) <= checkpoint.radiusM - CHECKPOINT_MARGIN_M;
-    if (lead === 0 || lead === -1 || isInCheckpoint) points.push(point);
+    if (checkpointOffset === 0 || checkpointOffset === -1 || isInCheckpoint) points.push(point);
   }
   return points;
 }
@@ -110,6 +110,6 @@ function listPathPoints({ segments }: Route): ReferencePoint[] {
 
 function listGoalPoints({ segments, goal }: Route): ReferencePoint[] {
   return GOAL_OFFSETS_M.map((offsetM) => advancePose(segments[segments.length - 1].end, offsetM, 0))
-    .filter((pose) => isWellInGoal(goal, pose))
+    .filter((pose) => isInGoalWithMargin(goal, pose))
     .map((pose) => ({ pose, segmentIndex: segments.length, remainingM: 0 }));
 }

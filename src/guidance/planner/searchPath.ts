@@ -19,12 +19,33 @@ interface SearchPass extends Margin {
   readonly maxNodeCount: number;
 }
 
-/** Each pass leaves less room to spare than the one before, and searches more finely. */
+/** Each pass has a smaller `marginM` and a finer resolution than the one before. */
 const SEARCH_PASSES: readonly SearchPass[] = [
-  { marginM: 0.38, escapeSlope: 0.2, stepM: 1.5, minMoveM: 0.7, cellM: 0.6, maxNodeCount: 25 },
-  { marginM: 0.22, escapeSlope: 0.1, stepM: 1.2, minMoveM: 0.5, cellM: 0.6, maxNodeCount: 80 },
-  { marginM: 0.14, escapeSlope: 0, stepM: 1, minMoveM: 0.3, cellM: 0.4, maxNodeCount: 600 },
-  { marginM: 0.07, escapeSlope: 0, stepM: 0.6, minMoveM: 0.15, cellM: 0.15, maxNodeCount: 4000 },
+  {
+    marginM: 0.38,
+    clearanceGainPerM: 0.2,
+    stepM: 1.5,
+    minMoveM: 0.7,
+    cellM: 0.6,
+    maxNodeCount: 25,
+  },
+  {
+    marginM: 0.22,
+    clearanceGainPerM: 0.1,
+    stepM: 1.2,
+    minMoveM: 0.5,
+    cellM: 0.6,
+    maxNodeCount: 80,
+  },
+  { marginM: 0.14, clearanceGainPerM: 0, stepM: 1, minMoveM: 0.3, cellM: 0.4, maxNodeCount: 600 },
+  {
+    marginM: 0.07,
+    clearanceGainPerM: 0,
+    stepM: 0.6,
+    minMoveM: 0.15,
+    cellM: 0.15,
+    maxNodeCount: 4000,
+  },
 ];
 const PRIMITIVE_ANGLES_DEG = [0, 180, -180, 540, -540];
 /** Far above the cost of a meter, which makes the search greedy: fast, but not optimal. */
@@ -69,17 +90,14 @@ function* runSearchPass<Target extends SearchTarget>(
   return solution;
 }
 
-/** The start tries every target. Later nodes take turns at evenly spread subsets. */
+/** The start tries every target. Later nodes cycle through evenly spread subsets. */
 function selectTargets<Target>(targets: readonly Target[], nodeIndex: number): readonly Target[] {
   if (nodeIndex === 0) return targets;
   const stride = Math.ceil(targets.length / TARGETS_PER_NODE);
   return targets.filter((_, index) => (index + nodeIndex) % stride === 0);
 }
 
-/**
- * Yields reachable nodes, best first. A primitive is checked for clearance only when its turn
- * comes.
- */
+/** Yields reachable nodes, best first. A primitive is checked for clearance when it is dequeued. */
 function* exploreNodes<Target extends SearchTarget>(
   problem: SearchProblem<Target>,
   pass: SearchPass,

@@ -10,8 +10,8 @@ const MAX_BODY_SPEED_FACTOR = 1.65;
  * A car within the margin may use up this share of its clearance, since steering away swings one
  * end in.
  */
-const EXPENDABLE_CLEARANCE_RATIO = 0.25;
-const PROTECTED_CLEARANCE_M = 0.04;
+const MAX_CLEARANCE_LOSS_RATIO = 0.25;
+const MIN_RETAINED_CLEARANCE_M = 0.04;
 
 /** The car and its surroundings, as the search sees them. */
 export interface PlanningSpace {
@@ -23,13 +23,13 @@ export interface PlanningSpace {
 export interface Margin {
   readonly marginM: number;
   /** The clearance that a car within the margin has to gain for each meter that it moves. */
-  readonly escapeSlope: number;
+  readonly clearanceGainPerM: number;
 }
 
 export interface SweepState {
   readonly pose: Pose;
   readonly clearanceM: number;
-  /** The largest clearance so far, or what `escapeSlope` demands by now if that is more. */
+  /** The largest clearance so far, or what `clearanceGainPerM` demands by now if that is more. */
   readonly expectedClearanceM: number;
 }
 
@@ -51,12 +51,12 @@ export function sweepArc(
   space: PlanningSpace,
   start: SweepState,
   arc: Arc,
-  { marginM, escapeSlope }: Margin,
+  { marginM, clearanceGainPerM }: Margin,
 ): Sweep {
   const curvaturePerM = space.computeCurvaturePerM(arc.steeringWheelAngleDeg);
   const speedFactor = curvaturePerM === 0 ? 1 : MAX_BODY_SPEED_FACTOR;
   const totalM = Math.abs(arc.lengthM);
-  const direction = Math.sign(arc.lengthM);
+  const directionSign = Math.sign(arc.lengthM);
   let { pose, clearanceM, expectedClearanceM } = start;
   let sweptM = 0;
 
@@ -64,20 +64,23 @@ export function sweepArc(
     const requiredM = Math.min(marginM, computeRetainedClearanceM(expectedClearanceM));
     const stepM = Math.max(MIN_STEP_M, (clearanceM - requiredM / 2) / speedFactor);
     const nextM = Math.min(totalM, sweptM + stepM);
-    const nextPose = advancePose(start.pose, nextM * direction, curvaturePerM);
+    const nextPose = advancePose(start.pose, nextM * directionSign, curvaturePerM);
     const nextClearanceM = space.measureClearanceM(nextPose, marginM + MEASURED_RANGE_M);
     if (nextClearanceM < requiredM) break;
     pose = nextPose;
     clearanceM = nextClearanceM;
-    expectedClearanceM = Math.max(expectedClearanceM + (nextM - sweptM) * escapeSlope, clearanceM);
+    expectedClearanceM = Math.max(
+      expectedClearanceM + (nextM - sweptM) * clearanceGainPerM,
+      clearanceM,
+    );
     sweptM = nextM;
   }
-  return { pose, clearanceM, expectedClearanceM, lengthM: sweptM * direction };
+  return { pose, clearanceM, expectedClearanceM, lengthM: sweptM * directionSign };
 }
 
 function computeRetainedClearanceM(expectedClearanceM: number): number {
   return (
     expectedClearanceM -
-    EXPENDABLE_CLEARANCE_RATIO * Math.max(0, expectedClearanceM - PROTECTED_CLEARANCE_M)
+    MAX_CLEARANCE_LOSS_RATIO * Math.max(0, expectedClearanceM - MIN_RETAINED_CLEARANCE_M)
   );
 }

@@ -23,8 +23,8 @@ export function recommendCourse<CourseType extends CourseSummary>(
   progress: Progress,
 ): Recommendation<CourseType> {
   const courses = unlockedCourses.filter((course) => !course.freeDrive);
-  const getStars = (course: CourseType, level: Difficulty): number =>
-    getBestStars(progress, { courseId: course.id, difficulty: level });
+  const getStars = (course: CourseType, runDifficulty: Difficulty): number =>
+    getBestStars(progress, { courseId: course.id, difficulty: runDifficulty });
   const { latestAttempt, masteredCourseIds } = progress;
   if (latestAttempt === null) return { course: courses[0], difficulty, reason: 'firstCourse' };
 
@@ -44,9 +44,9 @@ export function recommendCourse<CourseType extends CourseSummary>(
     return { course: courses[starCounts.indexOf(minStars)], difficulty, reason };
   }
 
-  for (const level of DIFFICULTIES.slice(DIFFICULTIES.indexOf(difficulty) + 1)) {
-    const course = courses.find((candidate) => getStars(candidate, level) < MAX_STARS);
-    if (course) return { course, difficulty: level, reason: 'higherDifficulty' };
+  for (const higherDifficulty of DIFFICULTIES.slice(DIFFICULTIES.indexOf(difficulty) + 1)) {
+    const course = courses.find((candidate) => getStars(candidate, higherDifficulty) < MAX_STARS);
+    if (course) return { course, difficulty: higherDifficulty, reason: 'higherDifficulty' };
   }
 
   const unmasteredCourse = courses.find((course) => !masteredCourseIds.includes(course.id));
