@@ -4,7 +4,7 @@ import {
   isCleanCompletion,
   runGenerator,
 } from '../../test/guidance/drive';
-import { diagnoseEndedRun } from '../../test/guidance/faultInjection';
+import { diagnoseEndedRun } from '../../test/guidance/endedRun';
 import { createRandom } from '../../test/guidance/random';
 import { driveByCues } from '../../test/guidance/simulatedLearner';
 import { getEndTimeSec, sampleRecording } from '../core/replay/recording';

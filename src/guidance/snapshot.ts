@@ -9,7 +9,7 @@ import {
 } from '../core/simulation/simulationState';
 import { TICKS_PER_SEC } from '../core/simulation/tick';
 import { CYCLE_DURATION_SEC } from '../core/simulation/trafficLights';
-import { restoreRouteProgress } from './restoreRouteProgress';
+import { restoreRouteProgress } from './routeProgress';
 import { findFrameIndex, getFrameTimeSec, sampleTrace } from './trace';
 
 const DEFAULT_LEAD_IN_M = 3;

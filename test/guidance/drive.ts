@@ -1,5 +1,6 @@
 import type { TrafficSide } from '../../src/core/course/course';
 import type { Difficulty } from '../../src/core/course/difficulty';
+import type { DrivePath, PathSegment } from '../../src/core/path/drivePath';
 import type { Recording } from '../../src/core/replay/recording';
 import { countEvents } from '../../src/core/simulation/runEvent';
 import { createRunLoop, MAX_FRAME_DELTA_SEC } from '../../src/core/simulation/runLoop';
@@ -86,4 +87,24 @@ export function isCleanCompletion(state: SimulationState): boolean {
     !hasContact(state) &&
     countEvents(state.events, 'redLight') === 0
   );
+}
+
+/**
+ * Tells whether the path follower completes the course along `path` without a contact or a red
+ * light.
+ */
+export function canFollowPath(
+  context: SimulationContext,
+  initialState: SimulationState,
+  path: DrivePath,
+): boolean {
+  const driver = createPathFollower(path, context.course.lights);
+  return isCleanCompletion(
+    driveRun(context, driver, { initialState, shouldStop: hasContact }).finalState,
+  );
+}
+
+/** Returns the distance driven along `segments`, forward plus reverse. */
+export function sumLengthsM(segments: readonly Pick<PathSegment, 'lengthM'>[]): number {
+  return segments.reduce((sum, { lengthM }) => sum + Math.abs(lengthM), 0);
 }

@@ -1,11 +1,10 @@
-import type { Diagnosis, Fault } from '../../src/core/attempt/diagnosis';
+import type { Fault } from '../../src/core/attempt/diagnosis';
 import { toWorldPoint } from '../../src/core/geometry/pose';
 import {
   positionSegments,
   type PathSegment,
   type PositionedSegment,
 } from '../../src/core/path/drivePath';
-import { summarizeRun, type RunSummary } from '../../src/core/scoring/runSummary';
 import { INITIAL_ROUTE_PROGRESS } from '../../src/core/simulation/routeProgress';
 import {
   createInitialState,
@@ -14,11 +13,10 @@ import {
 import { computeCurvaturePerM } from '../../src/core/vehicle/steering';
 import { createVehicleState } from '../../src/core/vehicle/vehicleState';
 import { getReferencePath } from '../../src/guidance/demonstration';
-import { diagnoseRun } from '../../src/guidance/diagnosis/diagnoseRun';
 import { groupTurnIndexes } from '../../src/guidance/diagnosis/drivenManoeuvre';
 import { createSegmentFollower } from '../../src/guidance/follower/pathFollower';
-import { predictRouteProgress } from '../../src/guidance/route';
-import { driveRun, hasContact, type Run } from './drive';
+import { predictRouteProgress } from '../../src/guidance/routeProgress';
+import { driveRun, hasContact, sumLengthsM, type Run } from './drive';
 import type { Random } from './random';
 
 /** A drive that gets this far beyond its faulty manoeuvre has not failed. */
@@ -37,15 +35,6 @@ export interface DrivingErrors {
   readonly counterSteerLateM: number;
   readonly speedRatio: number;
 }
-
-export const NO_ERRORS: DrivingErrors = {
-  manoeuvreIndex: 0,
-  lateM: 0,
-  insideM: 0,
-  lockRatio: 1,
-  counterSteerLateM: 0,
-  speedRatio: 1,
-};
 
 const DISTANCE_FAULTS: Partial<
   Record<Fault, readonly ['lateM' | 'insideM' | 'counterSteerLateM', 1 | -1]>
@@ -133,10 +122,7 @@ export function driveWithErrors(
   };
   if ((initialState.proximity?.clearanceM ?? Infinity) < 0.05) return null;
 
-  const successOdometerM = faultySegments.reduce(
-    (sum, { lengthM }) => sum + Math.abs(lengthM),
-    SUCCESS_DISTANCE_M,
-  );
+  const successOdometerM = sumLengthsM(faultySegments) + SUCCESS_DISTANCE_M;
   const driver = createSegmentFollower(
     [...faultySegments, ...segments.slice(endIndex)],
     context.course.lights,
@@ -147,19 +133,6 @@ export function driveWithErrors(
   });
   const { outcome, odometerM } = run.finalState;
   return { ...run, hasFailed: outcome?.status !== 'completed' && odometerM <= successOdometerM };
-}
-
-/** A run that stopped without an outcome counts as failed, as it would at its time limit. */
-export function summarizeEndedRun(context: SimulationContext, { finalState }: Run): RunSummary {
-  const failReason = hasContact(finalState) ? 'curb contact' : 'time limit';
-  return summarizeRun(context, {
-    ...finalState,
-    outcome: finalState.outcome ?? { status: 'failed', failReason },
-  });
-}
-
-export function diagnoseEndedRun(context: SimulationContext, run: Run): Diagnosis | null {
-  return diagnoseRun(context, run.getRecording(), summarizeEndedRun(context, run));
 }
 
 /** The approach starts with the last forward straight before the turn. */

@@ -1,13 +1,11 @@
-import type { DrivePath } from '../../src/core/path/drivePath';
 import { getEndTimeSec, type Recording } from '../../src/core/replay/recording';
 import { INITIAL_DETECTORS } from '../../src/core/simulation/detectEvents';
 import type { SimulationContext, SimulationState } from '../../src/core/simulation/simulationState';
 import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
 import type { Gear } from '../../src/core/vehicle/vehicleState';
 import { recordDemonstration } from '../../src/guidance/demonstration';
-import { createPathFollower } from '../../src/guidance/follower/pathFollower';
 import { createSnapshot, extendTimeLimit } from '../../src/guidance/snapshot';
-import { driveRun, hasContact, isCleanCompletion, runGenerator } from './drive';
+import { driveRun, hasContact, runGenerator } from './drive';
 import type { Random } from './random';
 
 /**
@@ -66,19 +64,4 @@ export function createStoppedState(
     events: [],
     outcome: null,
   });
-}
-
-/**
- * Tells whether the path follower completes the course along `path` without a contact or a red
- * light.
- */
-export function canFollowPath(
-  context: SimulationContext,
-  initialState: SimulationState,
-  path: DrivePath,
-): boolean {
-  const driver = createPathFollower(path, context.course.lights);
-  return isCleanCompletion(
-    driveRun(context, driver, { initialState, shouldStop: hasContact }).finalState,
-  );
 }

@@ -1,5 +1,5 @@
 import type { Counterfactual, Diagnosis, Fault } from '../../core/attempt/diagnosis';
-import { measureCorrectionM, type Deviation } from './deviations';
+import { measureCorrectionM, type Deviation } from './deviation';
 
 /** A larger change is a different drive, not a correction of this one. */
 const MAX_CORRECTION_M = 3;

@@ -3,7 +3,7 @@ import type { PositionedSegment } from '../../core/path/drivePath';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import { locateOnPath } from '../follower/locateOnPath';
 import { predictMoves, type Move } from '../follower/predictMoves';
-import type { Shift } from './deviations';
+import type { Shift } from './deviation';
 
 /** A car this close to the reference path reaches the goal, as the demonstration does. */
 const REJOINED_LATERAL_M = 0.03;

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 
 import { createContext, driveScript } from '../../../test/guidance/drive';
-import { diagnoseEndedRun } from '../../../test/guidance/faultInjection';
+import { diagnoseEndedRun } from '../../../test/guidance/endedRun';
 import { measureDistanceM } from '../../core/geometry/point';
 import { countReplayFrames, readReplayFrame, sampleRecording } from '../../core/replay/recording';
 import { findPoseViolation } from '../../core/simulation/goal';

@@ -4,7 +4,7 @@ import {
   driveScript,
   GOAL_COURSE_IDS,
 } from '../../../test/guidance/drive';
-import { diagnoseEndedRun } from '../../../test/guidance/faultInjection';
+import { diagnoseEndedRun } from '../../../test/guidance/endedRun';
 import { createRandom } from '../../../test/guidance/random';
 import { runFaultTrials } from '../../../test/guidance/trials';
 import { diagnosisSchema, type Diagnosis, type Fault } from '../../core/attempt/diagnosis';

@@ -2,7 +2,7 @@ import type { Diagnosis } from '../../core/attempt/diagnosis';
 import { getEndTimeSec, type Recording } from '../../core/replay/recording';
 import type { RunSummary } from '../../core/scoring/runSummary';
 import type { SimulationContext } from '../../core/simulation/simulationState';
-import { restoreRouteProgress } from '../restoreRouteProgress';
+import { restoreRouteProgress } from '../routeProgress';
 import { createRoute } from '../route';
 import { sampleTrace } from '../trace';
 import { createGeneralAdvice, type Advice } from './advice';

@@ -4,8 +4,9 @@ import { getSpeedKmh } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
 import { findSampleBefore, type Trace } from '../trace';
 import { createAdvice, createGeneralAdvice, type Advice } from './advice';
-import { measureDeviations, type Deviation } from './deviations';
+import type { Deviation } from './deviation';
 import { listRecentManoeuvres, type DrivenManoeuvre } from './drivenManoeuvre';
+import { measureDeviations } from './measureDeviations';
 import { canFinish, avoidsContact, verifyAdvice } from './verifyAdvice';
 
 /** At this multiple of a turn's speed, late steering comes from the speed. */

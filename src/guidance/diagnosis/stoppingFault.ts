@@ -3,7 +3,7 @@ import { measurePathError } from '../follower/pathError';
 import type { Route } from '../route';
 import type { Trace } from '../trace';
 import { createAdvice, type Advice } from './advice';
-import { createTimingDeviation } from './deviations';
+import { createTimingDeviation } from './deviation';
 import { verifyAdvice } from './verifyAdvice';
 
 const MAX_STOPPING_ERROR_M = 5;

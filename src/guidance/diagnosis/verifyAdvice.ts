@@ -8,7 +8,7 @@ import type { VehicleState } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
 import { findSampleBefore, type Trace, type TraceSample } from '../trace';
 import { createShiftTransform, NO_SHIFT, predictFinish } from './counterfactualMotion';
-import type { Deviation } from './deviations';
+import type { Deviation } from './deviation';
 
 /** The counterfactual car moves sideways over this distance before the cause. */
 const LATERAL_SHIFT_LENGTH_M = 6;

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 
 import {
+  canFollowPath,
   createContext,
   driveScript,
   GOAL_COURSE_IDS,
@@ -8,7 +9,7 @@ import {
   runGenerator,
 } from '../../../test/guidance/drive';
 import { createRandom } from '../../../test/guidance/random';
-import { canFollowPath, createStoppedState } from '../../../test/guidance/randomDriving';
+import { createStoppedState } from '../../../test/guidance/randomDriving';
 import { driveByCues } from '../../../test/guidance/simulatedLearner';
 import { runRecoveryTrials } from '../../../test/guidance/trials';
 import { createInitialState, createSimulationContext } from '../../core/simulation/simulationState';

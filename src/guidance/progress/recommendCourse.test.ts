@@ -1,5 +1,4 @@
 import { recommendCourse } from './recommendCourse';
-import { findRecurringFault } from './recurringFault';
 
 const COURSES = [{ id: 'first' }, { id: 'second' }, { id: 'free', freeDrive: true }];
 
@@ -49,38 +48,10 @@ test.each([
     id: 'second',
     difficulty: 'hard',
   },
-])(
-  'recommendCourse picks $id on $difficulty for the reason $reason',
-  ({ reason, progress, id, difficulty }) => {
-    expect(recommendCourse(COURSES, 'normal', progress)).toEqual({
-      course: { id },
-      difficulty,
-      reason,
-    });
-  },
-);
-
-describe('findRecurringFault', () => {
-  const createAttempts = (...faults) => faults.map((fault) => ({ diagnosis: fault && { fault } }));
-
-  test('counts the most frequent fault of the last five runs', () => {
-    const attempts = createAttempts(
-      'turnedLate',
-      'turnedEarly',
-      null,
-      'turnedEarly',
-      'turnedEarly',
-      'turnedEarly',
-    );
-
-    expect(findRecurringFault(attempts)).toEqual({
-      fault: 'turnedEarly',
-      occurrenceCount: 3,
-      runCount: 5,
-    });
-  });
-
-  test('ignores a fault that occurred once', () => {
-    expect(findRecurringFault(createAttempts('turnedLate', 'turnedEarly', null))).toBeNull();
+])('picks $id on $difficulty for the reason $reason', ({ reason, progress, id, difficulty }) => {
+  expect(recommendCourse(COURSES, 'normal', progress)).toEqual({
+    course: { id },
+    difficulty,
+    reason,
   });
 });

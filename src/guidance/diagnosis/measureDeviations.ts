@@ -1,35 +1,16 @@
-import type { Counterfactual, Fault } from '../../core/attempt/diagnosis';
-import {
-  advancePose,
-  toLocalPoint,
-  toWorldPoint,
-  type LocalPoint,
-  type Pose,
-} from '../../core/geometry/pose';
+import { advancePose, toLocalPoint, type Pose } from '../../core/geometry/pose';
 import { wrapAngle } from '../../core/geometry/scalar';
 import type { PositionedSegment } from '../../core/path/drivePath';
-import { RAD_PER_DEG } from '../../core/units';
-import type { TraceSample } from '../trace';
+import {
+  createOffsetDeviation,
+  createTimingDeviation,
+  DISTANCE_UNIT_M,
+  HEADING_UNIT_RAD,
+  LOCK_UNIT_RATIO,
+  type Deviation,
+} from './deviation';
 import type { DrivenManoeuvre } from './drivenManoeuvre';
 import type { DrivenTurn } from './drivenTurns';
-
-/** The smallest deviations that a learner can act on. They make the kinds comparable. */
-const DISTANCE_UNIT_M = 0.2;
-const LOCK_UNIT_RATIO = 0.075;
-const HEADING_UNIT_RAD = 5 * RAD_PER_DEG;
-const CORRECTION_STEPS_PER_M = 20;
-
-export type Shift = Pick<Counterfactual, 'forwardM' | 'leftM' | 'curvaturePerM'>;
-
-/** One way in which a drive differs from the method. */
-export interface Deviation {
-  readonly fault: Fault;
-  /** In units of its kind. */
-  readonly magnitude: number;
-  readonly cause: TraceSample;
-  /** Either the displacement at `cause` that undoes it, or the turn to drive from there instead. */
-  readonly adjustment: { readonly shift: Shift } | { readonly turn: PositionedSegment };
-}
 
 /**
  * Returns the deviations of at least one unit, largest first. Each turn after the first is measured
@@ -52,25 +33,6 @@ export function measureDeviations(
     .sort((first, second) => second.magnitude - first.magnitude);
 }
 
-/**
- * Returns the deviation of an input that came `lateM` too far along `segment`; negative if early.
- */
-export function createTimingDeviation(
-  [earlyFault, lateFault]: readonly [Fault, Fault],
-  lateM: number,
-  cause: TraceSample,
-  { lengthM, curvaturePerM }: Pick<PositionedSegment, 'lengthM' | 'curvaturePerM'>,
-): Deviation {
-  return {
-    fault: lateM < 0 ? earlyFault : lateFault,
-    magnitude: Math.abs(lateM) / DISTANCE_UNIT_M,
-    cause,
-    adjustment: {
-      shift: { forwardM: roundCorrection(-lateM * Math.sign(lengthM)), leftM: 0, curvaturePerM },
-    },
-  };
-}
-
 function measureTurnIn(segment: PositionedSegment, turn: DrivenTurn): Deviation {
   const { forwardM } = turn.turnInPoint;
   const fault = forwardM * segment.lengthM < 0 ? 'turnedEarly' : 'turnedLate';
@@ -88,28 +50,6 @@ function measureStartOffset(
   const insideFault = isUTurn ? 'startedWide' : 'startedClose';
   const fault = isInside ? insideFault : 'startedFar';
   return createOffsetDeviation(fault, { forwardM: 0, leftM }, turn.start, segment);
-}
-
-/**
- * `offset` is relative to the start of `segment`, from whose heading that of `cause` can differ.
- */
-function createOffsetDeviation(
-  fault: Fault,
-  offset: LocalPoint,
-  cause: TraceSample,
-  segment: PositionedSegment,
-): Deviation {
-  const { pose } = cause.vehicle;
-  const correctedPoint = toWorldPoint(
-    { ...pose, heading: segment.start.heading },
-    { forwardM: roundCorrection(-offset.forwardM), leftM: roundCorrection(-offset.leftM) },
-  );
-  return {
-    fault,
-    magnitude: Math.hypot(offset.forwardM, offset.leftM) / DISTANCE_UNIT_M,
-    cause,
-    adjustment: { shift: { ...toLocalPoint(pose, correctedPoint), curvaturePerM: 0 } },
-  };
 }
 
 function measureLock(segment: PositionedSegment, turn: DrivenTurn): Deviation {
@@ -184,12 +124,4 @@ function measureLink(
     turn.start,
     link,
   );
-}
-
-export function measureCorrectionM({ forwardM, leftM }: Shift): number {
-  return roundCorrection(Math.hypot(forwardM, leftM));
-}
-
-function roundCorrection(distanceM: number): number {
-  return Math.round(distanceM * CORRECTION_STEPS_PER_M) / CORRECTION_STEPS_PER_M;
 }

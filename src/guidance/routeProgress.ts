@@ -1,16 +1,34 @@
 import type { Course } from '../core/course/course';
 import { clamp } from '../core/geometry/scalar';
-import { positionSegments } from '../core/path/drivePath';
+import { positionSegments, sampleSegment, type PositionedSegment } from '../core/path/drivePath';
 import { readReplayFrame, type Recording } from '../core/replay/recording';
 import {
   INITIAL_ROUTE_PROGRESS,
   updateRouteProgress,
   type RouteProgress,
 } from '../core/simulation/routeProgress';
+import { createVehicleState } from '../core/vehicle/vehicleState';
 import { locateOnPath } from './follower/locateOnPath';
 import { measurePathError } from './follower/pathError';
-import { predictRouteProgress } from './route';
 import { findFrameIndex } from './trace';
+
+const PROGRESS_SAMPLE_SPACING_M = 0.5;
+
+/** Returns the progress of a car that starts with `progress` and drives `segments` exactly. */
+export function predictRouteProgress(
+  course: Course,
+  progress: RouteProgress,
+  segments: readonly PositionedSegment[],
+): RouteProgress {
+  return segments
+    .flatMap((segment) =>
+      sampleSegment(segment, PROGRESS_SAMPLE_SPACING_M).map((pose) => ({
+        ...createVehicleState(pose),
+        gear: segment.gear,
+      })),
+    )
+    .reduce((current, vehicle) => updateRouteProgress(course, current, vehicle), progress);
+}
 
 /** Returns the route progress that the run of `recording` had at `runTimeSec`. */
 export function restoreRouteProgress(
