@@ -61,3 +61,12 @@ export function findSampleBefore(
 ): TraceSample {
   return trace.find(({ odometerM }) => odometerM >= sample.odometerM - distanceM) ?? sample;
 }
+
+export function getLastSample(trace: Trace): TraceSample {
+  return trace[trace.length - 1];
+}
+
+/** Tells whether the car did not move between `sample` and the end of its trace. */
+export function isAtTraceEnd(sample: TraceSample): boolean {
+  return sample.odometerM === 0;
+}

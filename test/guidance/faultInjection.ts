@@ -21,6 +21,15 @@ import type { Random } from './random';
 
 /** A drive that gets this far beyond its faulty manoeuvre has not failed. */
 const SUCCESS_DISTANCE_M = 15;
+const MIN_START_CLEARANCE_M = 0.05;
+const FAULT_DISTANCE_RANGE_M = [0.3, 1.2] as const;
+const INSUFFICIENT_LOCK_RATIO_RANGE = [0.65, 0.85] as const;
+const NORMAL_LOCK_RATIO_RANGE = [0.98, 1] as const;
+const SPEED_RATIO_RANGE = [0.7, 1.2] as const;
+/** The standard deviation of each distance, apart from the fault. */
+const DISTANCE_NOISE_M = 0.05;
+/** A manoeuvre is a U-turn when the cosine of its change of heading is below this. */
+const MAX_U_TURN_COSINE = -0.9;
 
 /** How a drive of one manoeuvre differs from the reference path. */
 export interface DrivingErrors {
@@ -69,7 +78,8 @@ export function sampleFault(
   const turnIndexes = random.pickItem(manoeuvres);
   const turns = turnIndexes.map((index) => segments[index]);
   const hasCounterSteer = turns.at(1)?.gear === turns[0].gear;
-  const isUTurn = Math.cos(turns[turns.length - 1].end.heading - turns[0].start.heading) < -0.9;
+  const isUTurn =
+    Math.cos(turns[turns.length - 1].end.heading - turns[0].start.heading) < MAX_U_TURN_COSINE;
 
   const fault = random.pickItem<Fault>([
     'turnedEarly',
@@ -80,16 +90,19 @@ export function sampleFault(
   ]);
   const errors = {
     manoeuvreIndex: manoeuvres.indexOf(turnIndexes),
-    lateM: random.sampleNormal(0.05),
-    insideM: random.sampleNormal(0.05),
+    lateM: random.sampleNormal(DISTANCE_NOISE_M),
+    insideM: random.sampleNormal(DISTANCE_NOISE_M),
     lockRatio:
       fault === 'insufficientLock'
-        ? random.sampleUniform(0.65, 0.85)
-        : random.sampleUniform(0.98, 1),
-    counterSteerLateM: hasCounterSteer ? random.sampleNormal(0.05) : 0,
-    speedRatio: random.sampleUniform(0.7, 1.2),
+        ? random.sampleUniform(...INSUFFICIENT_LOCK_RATIO_RANGE)
+        : random.sampleUniform(...NORMAL_LOCK_RATIO_RANGE),
+    counterSteerLateM: hasCounterSteer ? random.sampleNormal(DISTANCE_NOISE_M) : 0,
+    speedRatio: random.sampleUniform(...SPEED_RATIO_RANGE),
   };
-  return { fault, errors: addFault(errors, fault, random.sampleUniform(0.3, 1.2)) };
+  return {
+    fault,
+    errors: addFault(errors, fault, random.sampleUniform(...FAULT_DISTANCE_RANGE_M)),
+  };
 }
 
 /**
@@ -120,7 +133,7 @@ export function driveWithErrors(
       segments.slice(0, approachIndex),
     ),
   };
-  if ((initialState.proximity?.clearanceM ?? Infinity) < 0.05) return null;
+  if ((initialState.proximity?.clearanceM ?? Infinity) < MIN_START_CLEARANCE_M) return null;
 
   const successOdometerM = sumLengthsM(faultySegments) + SUCCESS_DISTANCE_M;
   const driver = createSegmentFollower(

@@ -17,6 +17,12 @@ import type { Random } from './random';
 /** A learner whom the cue still tells to steer adjusts the wheel again after this time. */
 const STEERING_RETRY_TICK_COUNT = 2 * TICKS_PER_SEC;
 const FRAME_RATES_HZ = [10, 30, 60, 120];
+const REACTION_TIME_RANGE_SEC = [0.3, 0.8] as const;
+const CRUISE_SPEED_RANGE_KMH = [2, 4] as const;
+const STEERING_RATE_RANGE_DEG_PER_SEC = [270, 540] as const;
+const BRAKE_RANGE = [0.25, 0.55] as const;
+/** The standard deviation of the steering wheel angle from each mark. */
+const STEERING_NOISE_DEG = 10;
 
 export interface CuedRun extends Run {
   /** The cue on the screen in each tick. */
@@ -39,7 +45,9 @@ export function driveByCues(
 ): CuedRun {
   const selectCue = createCueSelector(context, path, initialState);
   const computeInput = createLearner(random);
-  const reactionTickCount = Math.round(random.sampleUniform(0.3, 0.8) * TICKS_PER_SEC);
+  const reactionTickCount = Math.round(
+    random.sampleUniform(...REACTION_TIME_RANGE_SEC) * TICKS_PER_SEC,
+  );
   const ticksPerFrame = TICKS_PER_SEC / random.pickItem(FRAME_RATES_HZ);
   const cues: Cue[] = [];
 
@@ -54,10 +62,10 @@ export function driveByCues(
 function createLearner(
   random: Random,
 ): (cue: Cue, controls: Pick<VehicleState, 'steeringWheelAngleDeg' | 'gear'>) => ControlInput {
-  const cruiseSpeedKmh = random.sampleUniform(2, 4);
-  const maxTurnPerTickDeg = random.sampleUniform(270, 540) * TICK_SEC;
-  const brake = random.sampleUniform(0.25, 0.55);
-  let markDeg = NaN;
+  const cruiseSpeedKmh = random.sampleUniform(...CRUISE_SPEED_RANGE_KMH);
+  const maxTurnPerTickDeg = random.sampleUniform(...STEERING_RATE_RANGE_DEG_PER_SEC) * TICK_SEC;
+  const brake = random.sampleUniform(...BRAKE_RANGE);
+  let markDeg: number | null = null;
   let errorDeg = 0;
   let steeringTickCount = 0;
 
@@ -65,7 +73,7 @@ function createLearner(
     steeringTickCount = action === 'steer' ? steeringTickCount + 1 : 0;
     if (steeringMarkDeg !== markDeg || steeringTickCount > STEERING_RETRY_TICK_COUNT) {
       markDeg = steeringMarkDeg;
-      errorDeg = random.sampleNormal(10);
+      errorDeg = random.sampleNormal(STEERING_NOISE_DEG);
       steeringTickCount = 0;
     }
     const isDriving = action === 'go' || action === 'slow';

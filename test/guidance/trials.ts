@@ -34,7 +34,7 @@ export function runCueTrials(courseId: string, runCount: number, random: Random)
 /** Makes `driveCount` drives with one fault each, and returns a trial for each that fails. */
 export function runFaultTrials(courseId: string, driveCount: number, random: Random): FaultTrial[] {
   return splitByTrafficSide(courseId, driveCount, (context, length) =>
-    Array.from({ length }, () => runFaultTrial(context, random) ?? []).flat(),
+    Array.from({ length }, () => runFaultTrial(context, random)).filter((trial) => trial !== null),
   );
 }
 

@@ -1,6 +1,7 @@
 import { COASTING_DECELERATION_MPS2 } from '../../core/vehicle/pedals';
 import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../core/vehicle/steering';
 import { getSpeedKmh, type VehicleState } from '../../core/vehicle/vehicleState';
+import { computeBrakingDistanceM } from '../brakingDistance';
 import type { CueAction } from './cue';
 import type { CueSegment } from './cueSegments';
 import { computeStoppingDistanceM } from './learnerModel';
@@ -11,10 +12,9 @@ const SLOW_HYSTERESIS_M = 3;
 /** `slow` starts at this multiple of a segment's speed, and ends at the segment's speed. */
 const OVERSPEED_FACTOR = 1.5;
 const WALKING_SPEED_KMH = 4;
-/**
- * `steer` lasts until the wheel is within the first angle of the mark, and returns at the second.
- */
+/** `steer` lasts until the wheel is within this angle of the mark. */
 const AT_MARK_DEG = 30;
+/** After `go` or `slow`, `steer` returns only beyond this angle. */
 const OFF_MARK_DEG = 90;
 /** No later mark can make up for lock that is missing from a full-lock turn. */
 const AT_FULL_LOCK_DEG = 10;
@@ -74,7 +74,7 @@ function selectPace(situation: CueSituation): 'go' | 'slow' {
 
   const slowsForTarget = segment.targetPace !== 'go';
   const distanceM = Math.min(lightDistanceM, slowsForTarget ? targetDistanceM : Infinity);
-  const coastingDistanceM = vehicle.speedMps ** 2 / (2 * COASTING_DECELERATION_MPS2);
+  const coastingDistanceM = computeBrakingDistanceM(vehicle.speedMps, COASTING_DECELERATION_MPS2);
   const slowDistanceM = SLOW_DISTANCE_M + coastingDistanceM + (wasSlow ? SLOW_HYSTERESIS_M : 0);
   return distanceM <= slowDistanceM ? 'slow' : 'go';
 }

@@ -1,3 +1,5 @@
+import { computeBrakingDistanceM } from '../brakingDistance';
+
 // The average learner that the cues are timed for.
 
 export const REACTION_TIME_SEC = 0.55;
@@ -15,5 +17,8 @@ export function computeSteeringLeadM(speedMps: number, changeDeg: number): numbe
 
 /** Returns the distance that the car covers from a `stop` cue to the standstill. */
 export function computeStoppingDistanceM(speedMps: number): number {
-  return Math.abs(speedMps) * REACTION_TIME_SEC + speedMps ** 2 / (2 * BRAKING_DECELERATION_MPS2);
+  return (
+    Math.abs(speedMps) * REACTION_TIME_SEC +
+    computeBrakingDistanceM(speedMps, BRAKING_DECELERATION_MPS2)
+  );
 }

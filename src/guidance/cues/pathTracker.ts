@@ -15,13 +15,11 @@ export const ARRIVAL_TOLERANCE_M = 0.2;
 /** A learner may change gear this far before the stop, or roll this far past a stop to steer. */
 const STOP_SKIP_DISTANCE_M = 0.5;
 const BACKTRACK_HYSTERESIS_M = 0.6;
-/** The car is off the path above the first mismatch, and on it again below the second. */
+/** The car leaves the path above this mismatch, or with a contact within the lookahead. */
 const OFF_PATH_MISMATCH_M = 2;
-const ON_PATH_MISMATCH_M = 1.5;
-/**
- * It is also off the path when a contact lies within the first distance, until the second is clear.
- */
 const OFF_PATH_LOOKAHEAD_M = 1;
+/** The stricter limits for a return to the path, which give hysteresis. */
+const ON_PATH_MISMATCH_M = 1.5;
 const ON_PATH_LOOKAHEAD_M = 3;
 const PATH_CHECK_INTERVAL_M = 0.25;
 

@@ -1,4 +1,5 @@
 import type { Counterfactual, Diagnosis, Fault } from '../../core/attempt/diagnosis';
+import { isAtTraceEnd } from '../trace';
 import { measureCorrectionM, type Deviation } from './deviation';
 
 /** A larger change is a different drive, not a correction of this one. */
@@ -20,7 +21,7 @@ export function createAdvice(deviation: Deviation, counterfactual: Counterfactua
 function findCorrectionM({ fault, cause, adjustment }: Deviation): number | null {
   // If the failure came before the steering, how late the learner would have steered is unknown.
   const isUnknown =
-    cause.odometerM === 0 && (fault === 'turnedLate' || fault === 'counterSteeredLate');
+    isAtTraceEnd(cause) && (fault === 'turnedLate' || fault === 'counterSteeredLate');
   if (isUnknown || !('shift' in adjustment)) return null;
   const correctionM = measureCorrectionM(adjustment.shift);
   return correctionM <= MAX_CORRECTION_M ? correctionM : null;

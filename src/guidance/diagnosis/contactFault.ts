@@ -12,7 +12,7 @@ import {
 } from '../../core/vehicle/dimensions';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
-import type { Trace } from '../trace';
+import { getLastSample, type Trace } from '../trace';
 import { createGeneralAdvice, type Advice } from './advice';
 import { findMethodFault } from './methodFault';
 import { findStoppingFault } from './stoppingFault';
@@ -28,7 +28,7 @@ export function findContactFault(
   trace: Trace,
   hit: CurbHitEvent,
 ): Advice {
-  const { vehicle } = trace[trace.length - 1];
+  const { vehicle } = getLastSample(trace);
   const routeAdvice = route && findRouteFault(route, trace);
   return routeAdvice ?? createGeneralAdvice(classifyContact(obstacleIndex, vehicle, hit), hit.t);
 }
@@ -36,7 +36,7 @@ export function findContactFault(
 function findRouteFault(route: Route, trace: Trace): Advice | null {
   const stoppingAdvice = findStoppingFault(route, trace);
   const overrunAdvice = stoppingAdvice?.fault === 'stoppedLate' ? stoppingAdvice : null;
-  const { vehicle } = trace[trace.length - 1];
+  const { vehicle } = getLastSample(trace);
   // In a turn, an overrun can result from a late start, so the method comes first.
   if (overrunAdvice !== null && !isTurning(vehicle)) return overrunAdvice;
   return findMethodFault(route, trace, true) ?? overrunAdvice;

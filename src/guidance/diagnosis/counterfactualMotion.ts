@@ -8,6 +8,7 @@ import type { Shift } from './deviation';
 /** A car this close to the reference path reaches the goal, as the demonstration does. */
 const REJOINED_LATERAL_M = 0.03;
 const REJOINED_HEADING_RAD = 0.015;
+/** A prediction covers at least this distance before a rejoined car ends it. */
 const MIN_FINISH_LENGTH_M = 45;
 
 export const NO_SHIFT: Shift = { forwardM: 0, leftM: 0, curvaturePerM: 0 };

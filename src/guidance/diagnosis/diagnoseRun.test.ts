@@ -140,7 +140,9 @@ describe('with one random fault injected', () => {
   });
 
   test('states distances of which at least 95% clear the failure', () => {
-    const results = trials.flatMap(({ isCleared }) => isCleared ?? []);
+    const results = trials
+      .map(({ isCleared }) => isCleared)
+      .filter((isCleared) => isCleared !== null);
 
     expect(results.filter(Boolean).length / results.length).toBeGreaterThanOrEqual(0.95);
   });

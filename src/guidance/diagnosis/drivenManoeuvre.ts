@@ -1,7 +1,7 @@
 import { measureDistanceM } from '../../core/geometry/point';
 import type { PositionedSegment } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
-import type { Trace } from '../trace';
+import { getLastSample, type Trace } from '../trace';
 import { findDrivenTurn, MATCH_DISTANCE_M, type DrivenTurn } from './drivenTurns';
 
 /** Turns with a shorter straight between them are one manoeuvre: it leaves no room to correct. */
@@ -23,7 +23,7 @@ export function listRecentManoeuvres(
   trace: Trace,
   segments: readonly PositionedSegment[],
 ): DrivenManoeuvre[] {
-  const { pose } = trace[trace.length - 1].vehicle;
+  const { pose } = getLastSample(trace).vehicle;
   const searchRadiusM = MAX_CAUSE_DISTANCE_M - trace[0].odometerM;
   return groupTurnIndexes(segments)
     .filter(([firstIndex]) => measureDistanceM(segments[firstIndex].start, pose) <= searchRadiusM)

@@ -4,12 +4,13 @@ import type { PositionedSegment } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
 import { BODY_LENGTH_M } from '../../core/vehicle/dimensions';
 import { computeCurvaturePerM } from '../../core/vehicle/steering';
-import type { Trace, TraceSample } from '../trace';
+import { getLastSample, type Trace, type TraceSample } from '../trace';
 
 /** The learner is in a turn while the wheel is beyond this share of the reference angle. */
 const TURNING_RATIO = 0.35;
 /** The lock is this quantile of a turn's angles, which leaves out winding on and off. */
 const LOCK_QUANTILE = 0.75;
+const HALF_LOCK_RATIO = 0.5;
 const HELD_LOCK_RATIO = 0.9;
 const MIN_TURN_LENGTH_M = 0.8;
 /** A turn that starts further than this from a reference turn is no attempt at it. */
@@ -60,7 +61,7 @@ function measureTurn(samples: Trace, segment: PositionedSegment): TurnMeasuremen
   const listSamplesBeyond = (lockRatio: number): Trace =>
     samples.filter(({ vehicle }) => vehicle.steeringWheelAngleDeg / lockDeg >= lockRatio);
 
-  const halfLockSamples = listSamplesBeyond(0.5);
+  const halfLockSamples = listSamplesBeyond(HALF_LOCK_RATIO);
   return {
     start: halfLockSamples[0],
     end: halfLockSamples[halfLockSamples.length - 1],
@@ -71,7 +72,7 @@ function measureTurn(samples: Trace, segment: PositionedSegment): TurnMeasuremen
 
 /** Finds a turn that the end of `trace` cuts off before the learner has wound on the lock. */
 function findStartingTurn(trace: Trace, segment: PositionedSegment): TurnMeasurement | null {
-  const end = trace[trace.length - 1];
+  const end = getLastSample(trace);
   const { pose, gear, steeringWheelAngleDeg } = end.vehicle;
   const lockDeg = segment.steeringWheelAngleDeg;
   if (gear !== segment.gear || steeringWheelAngleDeg / lockDeg <= -TURNING_RATIO) return null;
@@ -80,7 +81,9 @@ function findStartingTurn(trace: Trace, segment: PositionedSegment): TurnMeasure
   if (!isNearStart(segment, end, isTurning ? MATCH_HEADING_RAD : APPROACH_HEADING_RAD)) return null;
   if (isTurning) {
     const startIndex =
-      trace.findLastIndex(({ vehicle }) => vehicle.steeringWheelAngleDeg / lockDeg < 0.5) + 1;
+      trace.findLastIndex(
+        ({ vehicle }) => vehicle.steeringWheelAngleDeg / lockDeg < HALF_LOCK_RATIO,
+      ) + 1;
     const turnInPoint = computeTurnInPoint(segment, end, lockDeg);
     return { start: trace.at(startIndex) ?? end, end, lockDeg, turnInPoint };
   }

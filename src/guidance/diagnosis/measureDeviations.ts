@@ -1,6 +1,7 @@
 import { advancePose, toLocalPoint, type Pose } from '../../core/geometry/pose';
 import { wrapAngle } from '../../core/geometry/scalar';
 import type { PositionedSegment } from '../../core/path/drivePath';
+import { isAtTraceEnd } from '../trace';
 import {
   createOffsetDeviation,
   createTimingDeviation,
@@ -71,7 +72,7 @@ function measureTurnEnd(
   const next = segments.at(turn.segmentIndex + 1);
   const headingErrorRad = wrapAngle(turn.end.vehicle.pose.heading - segment.end.heading);
   const lateM = (headingErrorRad / segment.curvaturePerM) * Math.sign(segment.lengthM);
-  const isInterrupted = turn.end.odometerM === 0 && lateM < 0;
+  const isInterrupted = isAtTraceEnd(turn.end) && lateM < 0;
   if (isInterrupted || turn.lockDeg * segment.steeringWheelAngleDeg < 0) return null;
 
   const isStoppingError = next === undefined ? lateM > 0 : next.gear !== segment.gear;
@@ -116,7 +117,7 @@ function measureLink(
   const link = segments[turn.segmentIndex - 1];
   if (link.curvaturePerM !== 0) return null;
   const lateM = turn.start.odometerM - previousTurn.end.odometerM - Math.abs(link.lengthM);
-  const isInterrupted = turn.start.odometerM === 0 && lateM < 0;
+  const isInterrupted = isAtTraceEnd(turn.start) && lateM < 0;
   if (isInterrupted) return null;
   return createTimingDeviation(
     ['counterSteeredEarly', 'counterSteeredLate'],

@@ -2,7 +2,7 @@ import type { Counterfactual, Fault } from '../../core/attempt/diagnosis';
 import { BODY_LENGTH_M } from '../../core/vehicle/dimensions';
 import { getSpeedKmh } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
-import { findSampleBefore, type Trace } from '../trace';
+import { findSampleBefore, getLastSample, type Trace } from '../trace';
 import { createAdvice, createGeneralAdvice, type Advice } from './advice';
 import type { Deviation } from './deviation';
 import { listRecentManoeuvres, type DrivenManoeuvre } from './drivenManoeuvre';
@@ -62,7 +62,7 @@ function findCounterfactual(
   const { end } = turns[turns.length - 1];
   // Steering after the manoeuvre can be a reaction to the deviation, so try without it too.
   return (
-    verifyAdvice(route, trace, deviation, trace[trace.length - 1]) ??
+    verifyAdvice(route, trace, deviation, getLastSample(trace)) ??
     verifyAdvice(route, trace, deviation, end)
   );
 }

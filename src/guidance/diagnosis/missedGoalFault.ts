@@ -7,7 +7,7 @@ import type { RouteProgress } from '../../core/simulation/routeProgress';
 import { locateOnPath } from '../follower/locateOnPath';
 import { listSideCurbs } from '../parkingQuality';
 import type { Route } from '../route';
-import type { Trace } from '../trace';
+import { getLastSample, type Trace } from '../trace';
 import { createGeneralAdvice, type Advice } from './advice';
 import { findMethodFault } from './methodFault';
 import { findStoppingFault } from './stoppingFault';
@@ -16,7 +16,7 @@ const ON_ROUTE_MISMATCH_M = 3;
 
 /** Returns the advice for a run that reached its time limit at the end of `trace`. */
 export function findMissedGoalFault(route: Route, trace: Trace, progress: RouteProgress): Advice {
-  const { vehicle, timeSec } = trace[trace.length - 1];
+  const { vehicle, timeSec } = getLastSample(trace);
   const violation = findGoalViolation(route.course, route.goal, progress, vehicle.pose);
   if (violation === null) return createGeneralAdvice('tooSlow', null);
   if (route.goal.kind === 'reversePark' && progress.goalEntryGear === 'D') {

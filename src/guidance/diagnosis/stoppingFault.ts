@@ -1,7 +1,7 @@
 import { locateOnPath } from '../follower/locateOnPath';
 import { measurePathError } from '../follower/pathError';
 import type { Route } from '../route';
-import type { Trace } from '../trace';
+import { getLastSample, type Trace } from '../trace';
 import { createAdvice, type Advice } from './advice';
 import { createTimingDeviation } from './deviation';
 import { verifyAdvice } from './verifyAdvice';
@@ -13,7 +13,7 @@ const MAX_STOPPING_ERROR_M = 5;
  * if stopping there would have led to the goal.
  */
 export function findStoppingFault(route: Route, trace: Trace): Advice | null {
-  const end = trace[trace.length - 1];
+  const end = getLastSample(trace);
   const { segmentIndex } = locateOnPath(route.segments, end.vehicle);
   const segment = route.segments[segmentIndex];
   if (route.segments.at(segmentIndex + 1)?.gear === segment.gear) return null;

@@ -6,7 +6,7 @@ import { findPoseViolation } from '../../core/simulation/goal';
 import { CONTACT_CLEARANCE_M } from '../../core/simulation/moveVehicle';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import type { Route } from '../route';
-import { findSampleBefore, type Trace, type TraceSample } from '../trace';
+import { findSampleBefore, getLastSample, type Trace, type TraceSample } from '../trace';
 import { createShiftTransform, NO_SHIFT, predictFinish } from './counterfactualMotion';
 import type { Deviation } from './deviation';
 
@@ -57,10 +57,7 @@ export function avoidsContact(
 ): boolean {
   const start = cause.vehicle.pose;
   if ('shift' in adjustment) {
-    const pose = createShiftTransform(
-      start,
-      adjustment.shift,
-    )(trace[trace.length - 1].vehicle.pose);
+    const pose = createShiftTransform(start, adjustment.shift)(getLastSample(trace).vehicle.pose);
     return isClear(route, [pose], AVOIDANCE_CLEARANCE_M);
   }
   const { turn } = adjustment;

@@ -9,12 +9,15 @@ import {
   computeThrottleForSpeed,
 } from '../../core/vehicle/pedals';
 import type { ControlInput } from '../../core/vehicle/vehicleState';
+import { computeBrakingDistanceM } from '../brakingDistance';
 import { measurePathError } from './pathError';
 
 const STOPPING_DECELERATION_MPS2 = 1;
-/** The car continues through amber when a stop would need more than this. */
-const MAX_AMBER_DECELERATION_MPS2 = 3;
+/** The follower never brakes harder. It passes a light at which a stop would need more. */
+const MAX_DECELERATION_MPS2 = 3;
 const STOP_LINE_MARGIN_M = 1;
+/** The car is at the speed of a slower segment this far before it. */
+const SLOWDOWN_MARGIN_M = 0.5;
 export const STOP_TOLERANCE_M = 0.03;
 
 export type PedalInput = Pick<ControlInput, 'throttle' | 'brake'>;
@@ -36,8 +39,10 @@ export function computePedalInput(
 
   for (const nextSegment of upcomingSegments.slice(1)) {
     if (nextSegment.gear !== segment.gear) break;
-    const speedDropM2ps2 = vehicle.speedMps ** 2 - (nextSegment.speedKmh / KMH_PER_MPS) ** 2;
-    if (distanceM <= speedDropM2ps2 / (2 * COASTING_DECELERATION_MPS2) + 0.5) {
+    const coastingDistanceM =
+      computeBrakingDistanceM(vehicle.speedMps, COASTING_DECELERATION_MPS2) -
+      computeBrakingDistanceM(nextSegment.speedKmh / KMH_PER_MPS, COASTING_DECELERATION_MPS2);
+    if (distanceM <= coastingDistanceM + SLOWDOWN_MARGIN_M) {
       targetSpeedKmh = Math.min(targetSpeedKmh, nextSegment.speedKmh);
     }
     distanceM += Math.abs(nextSegment.lengthM);
@@ -50,7 +55,7 @@ export function computePedalInput(
   if (isBraking || decelerationMps2 >= STOPPING_DECELERATION_MPS2) {
     return {
       throttle: 0,
-      brake: computeBrakeForDeceleration(Math.min(decelerationMps2, MAX_AMBER_DECELERATION_MPS2)),
+      brake: computeBrakeForDeceleration(Math.min(decelerationMps2, MAX_DECELERATION_MPS2)),
     };
   }
   return { throttle: computeThrottleForSpeed(targetSpeedKmh, segment.gear), brake: 0 };
@@ -68,6 +73,6 @@ export function measureLightStopDistanceM(
     return Infinity;
   }
   const canStop =
-    state.vehicle.speedMps ** 2 <= 2 * MAX_AMBER_DECELERATION_MPS2 * approach.distanceM;
+    computeBrakingDistanceM(state.vehicle.speedMps, MAX_DECELERATION_MPS2) <= approach.distanceM;
   return canStop ? approach.distanceM - STOP_LINE_MARGIN_M : Infinity;
 }
