@@ -55,3 +55,6 @@ export interface SceneProps {
 
 /** Corner radius of the mirror images, in points. */
 export const MIRROR_CORNER_RADIUS = 18;
+
+/** The `lookYawRad` of a full look over the shoulder. */
+export const MAX_LOOK_YAW_RAD = 2.6;

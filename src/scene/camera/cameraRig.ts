@@ -5,8 +5,9 @@ import { advancePose } from '../../core/geometry/pose';
 import { CAMERA_MODES, type CameraMode } from '../../core/settings/cameraMode';
 import type { RoadMap } from '../world/roadMap';
 import type { CameraInput, FollowVehicle } from './cameraInput';
+import { createChaseCamera } from './chaseCamera';
 import { createCockpitCamera } from './cockpitCamera';
-import { createChaseCamera, createTopDownCamera } from './outsideCameras';
+import { createTopDownCamera } from './topDownCamera';
 import { interpolateViewpoint, type Viewpoint } from './viewpoint';
 
 const TRANSITION_DURATION_SEC = 0.35;

@@ -5,13 +5,17 @@ import { toWorldPoint } from '../../core/geometry/pose';
 import { RAD_PER_DEG } from '../../core/units';
 import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../core/vehicle/steering';
 import { EYE_POINT, getDriverSideSign } from '../car/carLayout';
+import { MAX_LOOK_YAW_RAD } from '../sceneProps';
 import type { FollowVehicle } from './cameraInput';
 import { smoothValue } from './smoothing';
+import { computeFocalLength, getOrientation } from './viewpoint';
 
 const LENSES = {
-  landscape: { horizontalFieldRad: 90 * RAD_PER_DEG, centerYRatio: 0.47 },
-  portrait: { horizontalFieldRad: 64 * RAD_PER_DEG, centerYRatio: 0.48 },
+  landscape: { horizontalFieldDeg: 90, centerYRatio: 0.47 },
+  portrait: { horizontalFieldDeg: 64, centerYRatio: 0.48 },
 };
+const PITCH_RAD = 6 * RAD_PER_DEG;
+const NEAR_PLANE_M = 0.12;
 const FULL_LOCK_LEAD_RAD = 14 * RAD_PER_DEG;
 const LEAD_DECAY_SEC = 0.5;
 const LOOK_DECAY_SEC = 0.07;
@@ -23,27 +27,28 @@ export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
   let leadRad = 0;
   let headYawRad = 0;
 
-  return ({ vehicle, lookYawRad, smoothingSec, freeArea, viewSize: { width, height } }) => {
+  return ({ vehicle, lookYawRad, smoothingSec, freeArea, viewSize }) => {
     const lockRatio =
       vehicle.gear === 'D' ? vehicle.steeringWheelAngleDeg / MAX_STEERING_WHEEL_ANGLE_DEG : 0;
     leadRad = smoothValue(leadRad, lockRatio * FULL_LOCK_LEAD_RAD, smoothingSec, LEAD_DECAY_SEC);
     headYawRad = smoothValue(headYawRad, lookYawRad, smoothingSec, LOOK_DECAY_SEC);
 
     const leanRatio =
-      Math.sign(headYawRad) * MathUtils.smoothstep(Math.abs(headYawRad), Math.PI / 2, 2.6);
+      Math.sign(headYawRad) *
+      MathUtils.smoothstep(Math.abs(headYawRad), Math.PI / 2, MAX_LOOK_YAW_RAD);
     const eye = toWorldPoint(vehicle.pose, {
       forwardM: EYE_POINT.forwardM,
       leftM: eyeLeftM + leanRatio * SHOULDER_LEAN_M,
     });
-    const lens = LENSES[width > height ? 'landscape' : 'portrait'];
+    const lens = LENSES[getOrientation(viewSize)];
     return {
       pose: { ...eye, heading: vehicle.pose.heading + leadRad + headYawRad },
       heightM: EYE_POINT.heightM,
-      pitchRad: 6 * RAD_PER_DEG,
-      nearM: 0.12,
-      focalLength: width / 2 / Math.tan(lens.horizontalFieldRad / 2),
+      pitchRad: PITCH_RAD,
+      nearM: NEAR_PLANE_M,
+      focalLength: computeFocalLength(viewSize, lens.horizontalFieldDeg),
       centerX: freeArea.left + freeArea.width / 2,
-      centerY: height * lens.centerYRatio,
+      centerY: viewSize.height * lens.centerYRatio,
     };
   };
 }

@@ -2,6 +2,7 @@ import type { PerspectiveCamera } from 'three';
 
 import { interpolatePose, type Pose } from '../../core/geometry/pose';
 import { lerp } from '../../core/geometry/scalar';
+import { RAD_PER_DEG } from '../../core/units';
 import type { ScreenRect } from '../sceneProps';
 
 export type ViewSize = Pick<ScreenRect, 'width' | 'height'>;
@@ -17,6 +18,15 @@ export interface Viewpoint {
   /** The screen position of the optical axis. */
   readonly centerX: number;
   readonly centerY: number;
+}
+
+export function getOrientation({ width, height }: ViewSize): 'landscape' | 'portrait' {
+  return width > height ? 'landscape' : 'portrait';
+}
+
+/** Returns the focal length, in points, at which `horizontalFieldDeg` fills the view's width. */
+export function computeFocalLength({ width }: ViewSize, horizontalFieldDeg: number): number {
+  return width / 2 / Math.tan((horizontalFieldDeg * RAD_PER_DEG) / 2);
 }
 
 export function interpolateViewpoint(start: Viewpoint, end: Viewpoint, ratio: number): Viewpoint {

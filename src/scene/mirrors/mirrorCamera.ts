@@ -6,7 +6,7 @@ import { lerp } from '../../core/geometry/scalar';
 import { RAD_PER_DEG } from '../../core/units';
 import type { VehicleState } from '../../core/vehicle/vehicleState';
 import { smoothValue } from '../camera/smoothing';
-import { applyViewpoint, type ViewSize } from '../camera/viewpoint';
+import { applyViewpoint, computeFocalLength, type ViewSize } from '../camera/viewpoint';
 import { getDriverSideSign } from '../car/carLayout';
 import { LAYERS } from '../rendering/meshes';
 import type { MirrorId } from '../sceneProps';
@@ -43,6 +43,7 @@ const TILTED_PITCH_DEG = 16;
 const TILT_DECAY_SEC = 0.3;
 /** The inner mirror tilts over this range of the steering wheel angle. */
 const TIGHT_TURN_RANGE_DEG = [270, 400] as const;
+const NEAR_PLANE_M = 0.25;
 const DRAW_DISTANCE_M = 62;
 const HORIZONTAL_FLIP = new Vector3(-1, 1, 1);
 
@@ -76,8 +77,8 @@ export function createMirrorCamera(mirrorId: MirrorId, trafficSide: TrafficSide)
         pose: { ...toWorldPoint(vehicle.pose, mount), heading },
         heightM: mount.heightM,
         pitchRad: lerp(mount.pitchDeg, TILTED_PITCH_DEG, tiltRatio) * RAD_PER_DEG,
-        nearM: 0.25,
-        focalLength: size.width / 2 / Math.tan((mount.horizontalFieldDeg * RAD_PER_DEG) / 2),
+        nearM: NEAR_PLANE_M,
+        focalLength: computeFocalLength(size, mount.horizontalFieldDeg),
         centerX: size.width / 2,
         centerY: size.height / 2,
       };
