@@ -16,7 +16,7 @@ const MIN_SAMPLE_SPACING_M = 0.2;
 /** Limits the triangles of a long recording. It is at least 80 m of path. */
 const MAX_VISIBLE_SAMPLE_COUNT = 400;
 
-interface Trace {
+interface SampledRecording {
   readonly recording: Recording;
   readonly paths: WheelPaths;
   /** For each replay frame, the last sample at or before it. */
@@ -26,18 +26,18 @@ interface Trace {
 /** Shows where the wheels of a recorded run have been, up to the frame's run time. */
 export function createDrivenPaths(materials: Materials): Guide {
   const root = createMesh(createWheelPaths(1).geometry, materials, 'guide', LAYERS.mainView);
-  let trace: Trace | null = null;
+  let sampled: SampledRecording | null = null;
 
   return {
     root,
     showFrame({ runTimeSec }, { drivenRecording }) {
       root.visible = drivenRecording !== null;
       if (drivenRecording === null) return;
-      if (trace?.recording !== drivenRecording) {
-        trace = traceRecording(drivenRecording);
-        replaceGeometry(root, trace.paths.geometry);
+      if (sampled?.recording !== drivenRecording) {
+        sampled = sampleWheelPaths(drivenRecording);
+        replaceGeometry(root, sampled.paths.geometry);
       }
-      const { paths, sampleIndices } = trace;
+      const { paths, sampleIndices } = sampled;
       const frameIndex = Math.floor((runTimeSec - drivenRecording.startTimeSec) * REPLAY_HZ);
       const lastIndex = sampleIndices[clamp(frameIndex, 0, sampleIndices.length - 1)];
       paths.showSamples(Math.max(lastIndex - MAX_VISIBLE_SAMPLE_COUNT, 0), lastIndex);
@@ -45,7 +45,7 @@ export function createDrivenPaths(materials: Materials): Guide {
   };
 }
 
-function traceRecording(recording: Recording): Trace {
+function sampleWheelPaths(recording: Recording): SampledRecording {
   const poses: Pose[] = [readReplayFrame(recording, 0).pose];
   const sampleIndices = new Uint32Array(countReplayFrames(recording));
   for (let frameIndex = 1; frameIndex < sampleIndices.length; frameIndex++) {

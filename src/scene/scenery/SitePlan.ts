@@ -12,13 +12,13 @@ export interface Site {
   readonly course: Course;
   readonly edges: readonly RoadEdge[];
   readonly roadMap: RoadMap;
-  readonly fixtures: readonly Placement[];
+  readonly courseProps: readonly Placement[];
 }
 
-/** A prop that is neither low nor slim can hide the car, so it stays out of the clear zone. */
+/** A prop that is neither low nor narrow can hide the car, so it stays out of the clear zone. */
 const MAX_LOW_PROP_HEIGHT_M = 1.3;
-const SLIM_PROP_NAMES: readonly PropName[] = ['lampPost'];
-const SLIM_PROP_RADIUS_M = 0.15;
+const NARROW_PROP_NAMES: readonly PropName[] = ['lampPost'];
+const NARROW_PROP_RADIUS_M = 0.15;
 const MIN_ROAD_GAP_M = 0.3;
 /** A prop does not fill its bounding circle, so the circles may overlap a little. */
 const FOOTPRINT_RATIO = 0.92;
@@ -33,8 +33,8 @@ export class SitePlan {
   private readonly routeVicinity = new CircleGrid(ROUTE_VICINITY_M);
 
   constructor(readonly site: Site) {
-    const { fixtures, course } = site;
-    for (const { name, pose } of fixtures) this.reserveGround(pose, PROPS[name].radiusM + 0.3);
+    const { courseProps, course } = site;
+    for (const { name, pose } of courseProps) this.reserveGround(pose, PROPS[name].radiusM + 0.3);
     for (const segment of course.referencePath ? positionSegments(course.referencePath) : []) {
       for (const pose of sampleSegment(segment, ROUTE_VICINITY_M / 2)) {
         this.routeVicinity.addCircle(pose, ROUTE_VICINITY_M);
@@ -54,10 +54,11 @@ export class SitePlan {
 
   /** Adds a prop if its circular footprint is free, and tells whether it was. */
   tryAddProp(name: PropName, pose: Pose, scale = 1): boolean {
-    const isSlim = SLIM_PROP_NAMES.includes(name);
+    const isNarrow = NARROW_PROP_NAMES.includes(name);
     const isLow = PROPS[name].heightM * scale <= MAX_LOW_PROP_HEIGHT_M;
-    const radiusM = isSlim ? SLIM_PROP_RADIUS_M : PROPS[name].radiusM * scale;
-    if (!this.isFree(pose, radiusM, isSlim || isLow ? MIN_ROAD_GAP_M : CLEAR_ZONE_M)) return false;
+    const radiusM = isNarrow ? NARROW_PROP_RADIUS_M : PROPS[name].radiusM * scale;
+    const roadGapM = isNarrow || isLow ? MIN_ROAD_GAP_M : CLEAR_ZONE_M;
+    if (!this.isFree(pose, radiusM, roadGapM)) return false;
     this.reserveGround(pose, radiusM * FOOTPRINT_RATIO);
     this.addProp(name, pose, scale);
     return true;

@@ -17,7 +17,7 @@ function planCourse(course: Course) {
     course,
     edges: listRoadEdges(course.road),
     roadMap: createRoadMap(course.curbs),
-    fixtures: [],
+    courseProps: [],
   });
 }
 

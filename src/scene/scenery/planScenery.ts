@@ -19,7 +19,7 @@ import {
 const CAMERA_SWING_RADIUS_M = 12;
 
 /** The order matters, because a prop is added only where the ground is still free. */
-const RECIPES: Record<Surroundings, (plan: SitePlan) => void> = {
+const SCENERY_PLANNERS: Record<Surroundings, (plan: SitePlan) => void> = {
   schoolGround: addSchoolGround,
   street(plan) {
     for (const lot of addHouses(plan, 10.6)) addFrontGarden(plan, lot);
@@ -48,7 +48,7 @@ const RECIPES: Record<Surroundings, (plan: SitePlan) => void> = {
 /** Returns the decorative props around a course. The same course always gets the same ones. */
 export function planScenery(site: Site): Placement[] {
   const plan = new SitePlan(site);
-  RECIPES[site.course.surroundings](plan);
+  SCENERY_PLANNERS[site.course.surroundings](plan);
   return plan.placements;
 }
 

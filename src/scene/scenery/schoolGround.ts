@@ -1,7 +1,7 @@
 import { measureDistanceM } from '../../core/geometry/point';
 import { advancePose, type Pose } from '../../core/geometry/pose';
 import { sampleRoadEdge } from '../world/roadEdge';
-import { getLotPose } from './houses';
+import { offsetPose } from './offsetPose';
 import type { SitePlan } from './SitePlan';
 import {
   addPlant,
@@ -42,13 +42,13 @@ function addSchool(plan: SitePlan): Pose | undefined {
     );
   if (pose === undefined) return undefined;
 
-  plan.reserveGround(getLotPose(pose, -8, 0), 3.2);
-  for (const side of [-1, 1]) {
-    plan.addProp('hedge', getLotPose(pose, -5.6, side * 5.6));
-    plan.addProp('hedge', getLotPose(pose, -5.6, side * 10));
-    plan.tryAddProp('lampPost', getLotPose(pose, -8.8, side * 3.6));
-    plan.tryAddProp('gabledHouse', getLotPose(pose, 3, side * (SCHOOL_HALF_WIDTH_M + 17)));
-    addPlant(plan, ['roundTree'], getLotPose(pose, -3, side * (SCHOOL_HALF_WIDTH_M + 4)));
+  plan.reserveGround(offsetPose(pose, 8, 0), 3.2);
+  for (const leftSign of [-1, 1]) {
+    plan.addProp('hedge', offsetPose(pose, 5.6, leftSign * 5.6));
+    plan.addProp('hedge', offsetPose(pose, 5.6, leftSign * 10));
+    plan.tryAddProp('lampPost', offsetPose(pose, 8.8, leftSign * 3.6));
+    plan.tryAddProp('gabledHouse', offsetPose(pose, -3, leftSign * (SCHOOL_HALF_WIDTH_M + 17)));
+    addPlant(plan, ['roundTree'], offsetPose(pose, 3, leftSign * (SCHOOL_HALF_WIDTH_M + 4)));
   }
   return pose;
 }
@@ -59,13 +59,13 @@ function addDeadEndGroves(plan: SitePlan): void {
   for (const { start, lengthM } of edges[0]) {
     const end = { ...advancePose(start, lengthM / 2, 0), heading: start.heading + Math.PI / 2 };
     const hasRoadAt = (forwardM: number, leftM: number): boolean =>
-      roadMap.containsPoint(getLotPose(end, -forwardM, leftM));
+      roadMap.containsPoint(offsetPose(end, forwardM, leftM));
     const isDeadEnd = hasRoadAt(30, 0) && hasRoadAt(15, 0) && !hasRoadAt(3, 7) && !hasRoadAt(3, -7);
-    if (!isDeadEnd || !plan.tryAddProp('cottage', getLotPose(end, 9, 0))) continue;
-    plan.addProp('gardenPath', getLotPose(end, 2.7, 0));
+    if (!isDeadEnd || !plan.tryAddProp('cottage', offsetPose(end, -9, 0))) continue;
+    plan.addProp('gardenPath', offsetPose(end, -2.7, 0));
     for (let forwardM = -2; forwardM < GROVE_LENGTH_M; forwardM += 4) {
-      for (const side of [-1, 1]) {
-        addPlant(plan, TREE_NAMES, getLotPose(end, -forwardM, side * 10.5), {
+      for (const leftSign of [-1, 1]) {
+        addPlant(plan, TREE_NAMES, offsetPose(end, forwardM, leftSign * 10.5), {
           jitterM: 0.6,
           scale: 1.15,
         });

@@ -6,7 +6,7 @@ import { getLightPhase } from '../../core/simulation/trafficLights';
 import { mergeModels } from '../models/mergeModels';
 import type { Materials } from '../rendering/materials';
 import { createMesh, LAYERS } from '../rendering/meshes';
-import { listSignalPoses } from './fixtures';
+import { listSignalPoses } from './courseProps';
 import type { RoadMap } from './roadMap';
 
 export interface SignalLenses {

@@ -7,7 +7,7 @@ import { simplifyForMirrors, type Placement } from '../models/props';
 import type { Materials } from '../rendering/materials';
 import { createMesh, LAYERS, type Layer } from '../rendering/meshes';
 import { planScenery } from '../scenery/planScenery';
-import { listFixtures } from './fixtures';
+import { listCourseProps } from './courseProps';
 import { createCurbGeometry, createGroundGeometry } from './ground';
 import { createPropBatch, splitPlacements, type PropBatch } from './propBatch';
 import { listRoadEdges } from './roadEdge';
@@ -27,18 +27,18 @@ export interface World {
 
 export function createWorld(course: Course, roadMap: RoadMap, materials: Materials): World {
   const edges = listRoadEdges(course.road);
-  const fixtures = listFixtures(course, roadMap);
-  const scenery = planScenery({ course, edges, roadMap, fixtures });
+  const courseProps = listCourseProps(course, roadMap);
+  const scenery = planScenery({ course, edges, roadMap, courseProps });
   const signalLenses = createSignalLenses(course, roadMap, materials);
   const sceneryShadows = createPropBatch(scenery, 'shadow', materials, LAYERS.mainView);
-  const props = [...fixtures, ...scenery];
+  const props = [...courseProps, ...scenery];
   const createBands = (placements: readonly Placement[], layer: Layer): PropBatch[] =>
     splitPlacements(placements, 'z', BAND_DEPTH_M).map((band) =>
       createPropBatch(band, 'model', materials, layer),
     );
   const batches = [
     sceneryShadows,
-    createPropBatch(fixtures, 'shadow', materials),
+    createPropBatch(courseProps, 'shadow', materials),
     ...createBands(props, LAYERS.mainView),
     ...createBands(simplifyForMirrors(props), LAYERS.mirrors),
   ];

@@ -2,7 +2,7 @@ import type { TrafficSide } from '../../core/course/course';
 import { toLocalPoint } from '../../core/geometry/pose';
 import { loadCourse } from '../../courses/catalog';
 import { createMaterials } from '../rendering/materials';
-import { listFixtures, listSignalPoses } from './fixtures';
+import { listCourseProps, listSignalPoses } from './courseProps';
 import { createRoadMap } from './roadMap';
 import { createSignalLenses } from './signalLenses';
 
@@ -51,7 +51,7 @@ test.each([
 test('points the U-turn sign to the right in left-hand traffic', () => {
   const course = loadCourse('u-turn-1', 'left');
 
-  expect(listFixtures(course, createRoadMap(course.curbs)).map(({ name }) => name)).toContain(
+  expect(listCourseProps(course, createRoadMap(course.curbs)).map(({ name }) => name)).toContain(
     'uTurnRightSign',
   );
 });

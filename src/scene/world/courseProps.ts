@@ -9,9 +9,9 @@ const SIGNAL_SETBACK_M = 0.7;
 const REPEATER_DISTANCES_M = [14, 16, 18, 20, 22, 24, 12, 10, 8];
 
 /** Returns the props that the course itself specifies: obstacles, road signs and signals. */
-export function listFixtures(course: Course, roadMap: RoadMap): Placement[] {
+export function listCourseProps(course: Course, roadMap: RoadMap): Placement[] {
   const { obstacles, roadSigns, lights, trafficSide } = course;
-  const fixtures: { name: PropName; pose: Pose }[] = [
+  const courseProps: { name: PropName; pose: Pose }[] = [
     ...obstacles.map((obstacle) => ({ name: obstacle.kind, pose: obstacle })),
     ...roadSigns.map((sign) => ({
       name: getSignName(sign, trafficSide),
@@ -21,7 +21,7 @@ export function listFixtures(course: Course, roadMap: RoadMap): Placement[] {
       .flatMap((light) => listSignalPoses(light, trafficSide, roadMap))
       .map((pose) => ({ name: 'signal' as const, pose })),
   ];
-  return fixtures.map((fixture, index) => ({ ...fixture, scale: 1, variantIndex: index }));
+  return courseProps.map((prop, index) => ({ ...prop, scale: 1, variantIndex: index }));
 }
 
 /**
