@@ -24,6 +24,8 @@ import {
 import { locateWarning } from './locateWarning';
 
 const SPEEDOMETER_RANGE_KMH = 60;
+/** The share of the tachometer's range at idle and at full throttle. */
+const TACHOMETER_RATIOS = [0.12, 0.6] as const;
 /** Facing forward, the mirror images replace the door mirrors. Past this yaw both are shown. */
 const DOOR_MIRROR_LOOK_YAW_RAD = 0.2;
 
@@ -67,7 +69,7 @@ export function createCockpit(trafficSide: TrafficSide, materials: Materials): C
     root,
     showFrame({ vehicle, lookYawRad, proximity }) {
       steeringWheel.rotation.x = vehicle.steeringWheelAngleDeg * RAD_PER_DEG;
-      tachometerNeedle.rotation.x = toNeedleAngleRad(lerp(0.12, 0.6, vehicle.throttle));
+      tachometerNeedle.rotation.x = toNeedleAngleRad(lerp(...TACHOMETER_RATIOS, vehicle.throttle));
       speedometerNeedle.rotation.x = toNeedleAngleRad(getSpeedKmh(vehicle) / SPEEDOMETER_RANGE_KMH);
       doorMirrors.visible = Math.abs(lookYawRad) > DOOR_MIRROR_LOOK_YAW_RAD;
       showProximity(proximity);

@@ -20,6 +20,9 @@ const ARCS: readonly Ring[] = [0.14, 0.34, 0.54].map((innerRadiusM) => ({
 const BONNET_HEIGHT_M = 0.75;
 const NEAR_TINT = toTint(PALETTE.contact);
 const FAR_TINT = toTint(PALETTE.warning);
+/** The shares of `PROXIMITY_RANGE_M` over which the tint changes, and the arcs fade out. */
+const TINT_RATIO_RANGE = [0.25, 0.6] as const;
+const FADE_RATIO_RANGE = [0.75, 1] as const;
 
 /** Shows arcs from the body toward the nearest obstacle, which fade in and turn red as it nears. */
 export function createClearanceWarning(materials: Materials): Guide {
@@ -43,8 +46,8 @@ export function createClearanceWarning(materials: Materials): Guide {
       });
       root.position.y = BONNET_HEIGHT_M;
       getDecalTint(materials.clearanceWarning)
-        .lerpVectors(NEAR_TINT, FAR_TINT, MathUtils.smoothstep(rangeRatio, 0.25, 0.6))
-        .setW(1 - MathUtils.smoothstep(rangeRatio, 0.75, 1));
+        .lerpVectors(NEAR_TINT, FAR_TINT, MathUtils.smoothstep(rangeRatio, ...TINT_RATIO_RANGE))
+        .setW(1 - MathUtils.smoothstep(rangeRatio, ...FADE_RATIO_RANGE));
     },
   };
 }

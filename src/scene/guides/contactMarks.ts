@@ -9,6 +9,7 @@ import type { Guide } from './guide';
 import { createRingGeometry, type Ring } from './rings';
 
 const RING_DURATION_SEC = 1.2;
+const RING_SCALE_RANGE = [0.9, 1.6] as const;
 const MAX_MARK_COUNT = 20;
 const MARK: readonly Ring[] = [
   { innerRadiusM: 0, outerRadiusM: 0.13, color: PALETTE.contact, alpha: 1 },
@@ -36,7 +37,7 @@ export function createContactMarks(materials: Materials): Guide {
     const ageRatio = (runTimeSec - t) / RING_DURATION_SEC;
     ring.visible = ageRatio < 1;
     ring.position.set(point.x, 0, point.z);
-    ring.scale.setScalar(lerp(0.9, 1.6, ageRatio));
+    ring.scale.setScalar(lerp(...RING_SCALE_RANGE, ageRatio));
     getDecalTint(materials.contactRing).w = 1 - ageRatio ** 2;
   }
 

@@ -13,6 +13,7 @@ import type { Guide } from './guide';
 import { createSampleColors, createWheelPaths, type WheelPaths } from './wheelPaths';
 
 const MIN_SAMPLE_SPACING_M = 0.2;
+const OPACITY = 0.9;
 /** Limits the triangles of a long recording. It is at least 80 m of path. */
 const MAX_VISIBLE_SAMPLE_COUNT = 400;
 
@@ -55,7 +56,7 @@ function sampleWheelPaths(recording: Recording): SampledRecording {
   }
 
   const paths = createWheelPaths(poses.length);
-  const colors = createSampleColors(0.9);
+  const colors = createSampleColors(OPACITY);
   poses.forEach((pose, index) => {
     paths.setPose(index, pose);
     paths.setColors(index, colors);

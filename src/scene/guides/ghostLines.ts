@@ -10,6 +10,8 @@ import { createSampleColors, createWheelPaths } from './wheelPaths';
 
 const INTERVAL_COUNT = 16;
 const PREDICTION_DISTANCE_M: Record<Gear, number> = { D: 6.5, R: -4.8 };
+/** The lines fade out from this share of their length. */
+const FADE_START_RATIO = 0.7;
 
 /** Shows where the wheels will go at the current steering wheel angle and gear. */
 export function createGhostLines(materials: Materials): Guide {
@@ -18,7 +20,7 @@ export function createGhostLines(materials: Materials): Guide {
   for (let index = 0; index <= INTERVAL_COUNT; index++) {
     paths.setColors(
       index,
-      createSampleColors(1 - MathUtils.smoothstep(index / INTERVAL_COUNT, 0.7, 1)),
+      createSampleColors(1 - MathUtils.smoothstep(index / INTERVAL_COUNT, FADE_START_RATIO, 1)),
     );
   }
   let predictedVehicle: VehicleState | null = null;

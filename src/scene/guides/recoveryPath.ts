@@ -19,8 +19,12 @@ import type { Guide } from './guide';
 
 const SAMPLE_SPACING_M = 0.25;
 const SAMPLES_PER_ARROW = 6;
+const FIRST_ARROW_INDEX = 2;
 const LINE_WIDTH_M = 0.2;
-const ARROW_SIZE_M = 0.3;
+const ARROW_HALF_WIDTH_M = 0.3;
+const ARROW_LENGTH_M = 1.6 * ARROW_HALF_WIDTH_M;
+const STOP_BAR_LENGTH_M = 0.14;
+const BODY_BAND_ALPHA = 0.14;
 const COLORS: Record<Gear, string> = { D: PALETTE.goal, R: PALETTE.reverseGuide };
 
 /** Shows the rear axle's path: solid in D, dashed in R, with a bar wherever the car stops. */
@@ -46,18 +50,18 @@ function createPathGeometry(segments: readonly PositionedSegment[]): BufferGeome
     return poses.slice(1).map((end, index) => ({ start: poses[index], end, gear: segment.gear }));
   });
   for (const { start, end, gear } of intervals) {
-    addBand(builder, start, end, BODY_WIDTH_M, packColor(COLORS[gear], 0.14));
+    addBand(builder, start, end, BODY_WIDTH_M, packColor(COLORS[gear], BODY_BAND_ALPHA));
   }
   intervals.forEach(({ start, end, gear }, index) => {
     if (gear === 'D' || index % 2 === 0) {
       addBand(builder, start, end, LINE_WIDTH_M, packColor(COLORS[gear]));
     }
-    if (index % SAMPLES_PER_ARROW === 2) addArrow(builder, end, gear);
+    if (index % SAMPLES_PER_ARROW === FIRST_ARROW_INDEX) addArrow(builder, end, gear);
   });
   segments.forEach(({ end, gear }, index) => {
     if (gear === segments[index + 1]?.gear) return;
     builder.addFlatPolygon(
-      listBoxCorners({ ...end, w: BODY_WIDTH_M, l: 0.14 }),
+      listBoxCorners({ ...end, w: BODY_WIDTH_M, l: STOP_BAR_LENGTH_M }),
       packColor(PALETTE.white),
     );
   });
@@ -86,9 +90,9 @@ function addBand(
 
 function addArrow(builder: PolygonBuilder, pose: Pose, gear: Gear): void {
   const corners = [
-    { forwardM: 0, leftM: ARROW_SIZE_M },
-    { forwardM: 0, leftM: -ARROW_SIZE_M },
-    { forwardM: (gear === 'D' ? 1.6 : -1.6) * ARROW_SIZE_M, leftM: 0 },
+    { forwardM: 0, leftM: ARROW_HALF_WIDTH_M },
+    { forwardM: 0, leftM: -ARROW_HALF_WIDTH_M },
+    { forwardM: gear === 'D' ? ARROW_LENGTH_M : -ARROW_LENGTH_M, leftM: 0 },
   ];
   builder.addFlatPolygon(
     corners.map((corner) => toWorldPoint(pose, corner)),

@@ -15,8 +15,10 @@ export interface PolygonVertex extends Point {
 }
 
 const UP: Triple = [0, 1, 0];
-const PLAIN_PATTERN: Triple = [0.5, 0.5, 0];
-export const GRASS_PATTERN: Triple = [0.5, 0.5, 1];
+/** A constant position in the middle of a tile shows no joints. */
+export const TILE_CENTER = 0.5;
+const PLAIN_PATTERN: Triple = [TILE_CENTER, TILE_CENTER, 0];
+export const GRASS_PATTERN: Triple = [TILE_CENTER, TILE_CENTER, 1];
 
 /** Collects convex polygons into one geometry, which draws them in the order of addition. */
 export class PolygonBuilder {

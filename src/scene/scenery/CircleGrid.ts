@@ -31,14 +31,12 @@ export class CircleGrid {
   }
 
   private listCellKeys({ x, z }: Point, radiusM: number): number[] {
-    const { cellSizeM } = this;
+    const toCellIndex = (coordinateM: number): number => Math.floor(coordinateM / this.cellSizeM);
+    const lastColumn = toCellIndex(x + radiusM);
+    const lastRow = toCellIndex(z + radiusM);
     const keys: number[] = [];
-    for (
-      let column = Math.floor((x - radiusM) / cellSizeM);
-      column * cellSizeM <= x + radiusM;
-      column++
-    ) {
-      for (let row = Math.floor((z - radiusM) / cellSizeM); row * cellSizeM <= z + radiusM; row++) {
+    for (let column = toCellIndex(x - radiusM); column <= lastColumn; column++) {
+      for (let row = toCellIndex(z - radiusM); row <= lastRow; row++) {
         keys.push(column * KEYS_PER_COLUMN + row);
       }
     }

@@ -23,18 +23,25 @@ const MIN_ROAD_GAP_M = 0.3;
 /** A prop does not fill its bounding circle, so the circles may overlap a little. */
 const FOOTPRINT_RATIO = 0.92;
 const ROUTE_VICINITY_M = 22;
+const COURSE_PROP_GAP_M = 0.3;
+const FOOTPRINT_CELL_SIZE_M = 6;
+/** The footprint of a wide prop is a row of circles at these shares of its half width. */
+const WIDE_FOOTPRINT_RATIOS = [-0.8, -0.4, 0, 0.4, 0.8];
+const RANDOM_SEED = 7;
 
 /** Collects scenery, and refuses a prop that would overlap the road or another prop. */
 export class SitePlan {
   readonly placements: Placement[] = [];
-  readonly random = createRandom(7);
+  readonly random = createRandom(RANDOM_SEED);
   private readonly countsByName = new Map<PropName, number>();
-  private readonly footprints = new CircleGrid(6);
+  private readonly footprints = new CircleGrid(FOOTPRINT_CELL_SIZE_M);
   private readonly routeVicinity = new CircleGrid(ROUTE_VICINITY_M);
 
   constructor(readonly site: Site) {
     const { courseProps, course } = site;
-    for (const { name, pose } of courseProps) this.reserveGround(pose, PROPS[name].radiusM + 0.3);
+    for (const { name, pose } of courseProps) {
+      this.reserveGround(pose, PROPS[name].radiusM + COURSE_PROP_GAP_M);
+    }
     for (const segment of course.referencePath ? positionSegments(course.referencePath) : []) {
       for (const pose of sampleSegment(segment, ROUTE_VICINITY_M / 2)) {
         this.routeVicinity.addCircle(pose, ROUTE_VICINITY_M);
@@ -71,7 +78,7 @@ export class SitePlan {
     { halfDepthM, roadGapM }: { halfDepthM: number; roadGapM: number },
   ): boolean {
     const halfWidthM = PROPS[name].radiusM - halfDepthM;
-    const points = [-0.8, -0.4, 0, 0.4, 0.8].map((ratio) =>
+    const points = WIDE_FOOTPRINT_RATIOS.map((ratio) =>
       toWorldPoint(pose, { forwardM: 0, leftM: ratio * halfWidthM }),
     );
     if (!points.every((point) => this.isFree(point, halfDepthM, roadGapM))) return false;

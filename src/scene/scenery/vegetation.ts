@@ -16,6 +16,10 @@ export const MEADOW_PLANT_NAMES: readonly PropName[] = ['grassTuft', 'grassTuft'
 const WOODLAND_TREE_NAMES: readonly PropName[] = ['simpleTree', 'simpleTree', 'conifer'];
 
 const MIN_WOODLAND_GAP_M = 15;
+/** Distant trees are larger: their scale grows by 1 over this setback. */
+const WOODLAND_SCALE_DISTANCE_M = 45;
+const PLANT_SCALE_RANGE = [0.9, 1.2] as const;
+const HEDGE_LENGTH_M = 4.3;
 
 interface Row {
   readonly spacingM: number;
@@ -37,7 +41,7 @@ export function addPlant(
     z: point.z + getNumber(-jitterM, jitterM),
     heading: getNumber(0, 2 * Math.PI),
   };
-  plan.tryAddProp(pickItem(names), pose, scale * getNumber(0.9, 1.2));
+  plan.tryAddProp(pickItem(names), pose, scale * getNumber(...PLANT_SCALE_RANGE));
 }
 
 /** Adds a row of plants along the curbs that the player passes. */
@@ -56,12 +60,16 @@ export function addWoodlandRow(plan: SitePlan, { spacingM, setbackM, jitterM }: 
   for (const pose of plan.listRoadsidePoses(spacingM, setbackM)) {
     // A row that is far behind one curb can be close to another.
     if (plan.site.roadMap.measureDistanceM(pose, MIN_WOODLAND_GAP_M) < MIN_WOODLAND_GAP_M) continue;
-    addPlant(plan, WOODLAND_TREE_NAMES, pose, { jitterM, scale: 0.9 + setbackM / 45 });
+    addPlant(plan, WOODLAND_TREE_NAMES, pose, {
+      jitterM,
+      scale: 0.9 + setbackM / WOODLAND_SCALE_DISTANCE_M,
+    });
   }
 }
 
 export function addHedgeRow(plan: SitePlan, setbackM: number): void {
-  for (const pose of plan.listRoadsidePoses(4.3, setbackM)) addBorder(plan, 'hedge', pose);
+  for (const pose of plan.listRoadsidePoses(HEDGE_LENGTH_M, setbackM))
+    addBorder(plan, 'hedge', pose);
 }
 
 /** Adds a hedge or fence behind the pavement. Away from the route it is a simple hedge. */

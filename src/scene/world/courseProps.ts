@@ -5,6 +5,8 @@ import type { Placement, PropName } from '../models/props';
 import type { RoadMap } from './roadMap';
 
 const SIGNAL_SETBACK_M = 0.7;
+/** Distance of the first head past the stop line. */
+const SIGNAL_DISTANCE_M = 0.5;
 /** Candidate distances past the stop line for the second head, in order of preference. */
 const REPEATER_DISTANCES_M = [14, 16, 18, 20, 22, 24, 12, 10, 8];
 
@@ -41,7 +43,8 @@ export function listSignalPoses(
   const repeater = REPEATER_DISTANCES_M.map(createPose).find(
     (pose) => roadMap.measureDistanceM(pose, SIGNAL_SETBACK_M) > SIGNAL_SETBACK_M / 2,
   );
-  return repeater ? [createPose(0.5), repeater] : [createPose(0.5)];
+  const primary = createPose(SIGNAL_DISTANCE_M);
+  return repeater ? [primary, repeater] : [primary];
 }
 
 function getSignName({ kind }: RoadSign, trafficSide: TrafficSide): PropName {

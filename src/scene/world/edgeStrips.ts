@@ -1,6 +1,6 @@
 import type { Point } from '../../core/geometry/point';
 import { packColor } from '../rendering/packColor';
-import type { PolygonBuilder, PolygonVertex } from '../rendering/PolygonBuilder';
+import { TILE_CENTER, type PolygonBuilder, type PolygonVertex } from '../rendering/PolygonBuilder';
 import type { EdgeStrip, ProfilePoint } from './edgeProfiles';
 import { offsetRoadEdge, type RoadEdge } from './roadEdge';
 
@@ -11,9 +11,6 @@ interface StripSide {
   readonly color: number;
   readonly tileRow: number;
 }
-
-/** A constant position in the middle of a tile shows no joints. */
-const TILE_CENTER = 0.5;
 
 export function addEdgeStrips(
   builder: PolygonBuilder,
@@ -27,12 +24,9 @@ export function addEdgeStrips(
 
 function addEdgeStrip(builder: PolygonBuilder, edge: RoadEdge, strip: EdgeStrip): void {
   const { tiles, isGrass } = strip;
-  const inner = traceSide(edge, strip.inner, tiles && tiles.rowCount > 1 ? 0 : TILE_CENTER);
-  const outer = traceSide(
-    edge,
-    strip.outer,
-    tiles && tiles.rowCount > 1 ? tiles.rowCount : TILE_CENTER,
-  );
+  const hasTileRows = tiles !== undefined && tiles.rowCount > 1;
+  const inner = traceSide(edge, strip.inner, hasTileRows ? 0 : TILE_CENTER);
+  const outer = traceSide(edge, strip.outer, hasTileRows ? tiles.rowCount : TILE_CENTER);
   const riseM = strip.outer.heightM - strip.inner.heightM;
   const widthM = strip.outer.setbackM - strip.inner.setbackM;
 

@@ -7,6 +7,8 @@ import { packColor } from '../rendering/packColor';
 import type { PolygonBuilder } from '../rendering/PolygonBuilder';
 
 const GLOW_WIDTH_M = 0.45;
+const FILL_TINT_RATIO = 0.27;
+const EDGE_TINT_RATIO = 0.6;
 const BRACKET_ARMS = [
   { l: 0.75, w: 0.13 },
   { l: 0.13, w: 0.6 },
@@ -15,8 +17,14 @@ const BRACKET_ARMS = [
 /** Paints `goal` on the asphalt: a fill that is brighter at its edge, and corner brackets. */
 export function addGoalBox(builder: PolygonBuilder, goal: Box): void {
   const fill = { ...goal, w: goal.w - 2 * GLOW_WIDTH_M, l: goal.l - 2 * GLOW_WIDTH_M };
-  const inner = listBoxCorners(fill).map((point) => ({ ...point, color: tintAsphalt(0.27) }));
-  const outer = listBoxCorners(goal).map((point) => ({ ...point, color: tintAsphalt(0.6) }));
+  const inner = listBoxCorners(fill).map((point) => ({
+    ...point,
+    color: tintAsphalt(FILL_TINT_RATIO),
+  }));
+  const outer = listBoxCorners(goal).map((point) => ({
+    ...point,
+    color: tintAsphalt(EDGE_TINT_RATIO),
+  }));
   builder.addPolygon(inner);
   outer.forEach((corner, index) => {
     const nextIndex = (index + 1) % outer.length;

@@ -12,6 +12,8 @@ import { wrapAngle } from '../../core/geometry/scalar';
 /** Less than the clearance at which a contact stops the car. */
 const MAX_DEVIATION_M = 0.016;
 const MAX_CHORD_M = 1.2;
+/** Two lines count as parallel when the sine of their angle is below this. */
+const MIN_INTERSECTION_SINE = 0.05;
 
 /** A straight piece of a curb line. The road is on its left. */
 export interface EdgePiece {
@@ -121,7 +123,7 @@ export function offsetRoadEdge(edge: RoadEdge, setbackM: number): Point[] {
 /** Intersects the lines `setbackM` to the right of two poses; `null` if they are near parallel. */
 function intersectParallels(first: Pose, second: Pose, setbackM: number): Point | null {
   const turnRad = second.heading - first.heading;
-  if (Math.abs(Math.sin(turnRad)) < 0.05) return null;
+  if (Math.abs(Math.sin(turnRad)) < MIN_INTERSECTION_SINE) return null;
   const origin = {
     ...toWorldPoint(second, { forwardM: 0, leftM: -setbackM }),
     heading: second.heading,

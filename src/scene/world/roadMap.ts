@@ -4,6 +4,7 @@ import { measureSegmentDistanceM, type Point, type Segment } from '../../core/ge
 
 /** Nothing tall and wide stands this close to the road, and the chase camera stays within it. */
 export const CLEAR_ZONE_M = 3.5;
+const INDEX_NODE_SIZE = 6;
 
 export interface RoadMap {
   containsPoint(point: Point): boolean;
@@ -12,7 +13,7 @@ export interface RoadMap {
 }
 
 export function createRoadMap(curbs: readonly Segment[]): RoadMap {
-  const tree = new Flatbush(curbs.length, 6);
+  const tree = new Flatbush(curbs.length, INDEX_NODE_SIZE);
   for (const { start, end } of curbs) {
     tree.add(
       Math.min(start.x, end.x),
@@ -27,7 +28,8 @@ export function createRoadMap(curbs: readonly Segment[]): RoadMap {
   function containsPoint({ x, z }: Point): boolean {
     const crossings = tree.search(x, z, Infinity, z, (index) => {
       const { start, end } = curbs[index];
-      if (start.z > z === end.z > z) return false;
+      const spansRay = Math.min(start.z, end.z) <= z && z < Math.max(start.z, end.z);
+      if (!spansRay) return false;
       return x < start.x + ((z - start.z) / (end.z - start.z)) * (end.x - start.x);
     });
     return crossings.length % 2 === 1;
