@@ -84,6 +84,7 @@ describe.each(COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive))(
     const course = loadCourse(id, 'right');
     const vehicles = listDemonstrationVehicles(course);
     const landscapeGraph = createSceneGraph(course, LANDSCAPE.viewSize);
+    const portraitGraph = createSceneGraph(course, PORTRAIT.viewSize);
 
     /** Plays the demonstration, and calls `checkFrame` in about `sampleCount` of its frames. */
     function playDemonstration(
@@ -98,22 +99,23 @@ describe.each(COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive))(
       });
     }
 
-    test.each([
-      { orientation: 'landscape', layout: LANDSCAPE },
-      { orientation: 'portrait', layout: PORTRAIT },
-    ])('keeps the car in the free area of both outside cameras in $orientation', ({ layout }) => {
-      const graph =
-        layout === LANDSCAPE ? landscapeGraph : createSceneGraph(course, layout.viewSize);
-      for (const cameraMode of ['chase', 'topDown'] as const) {
-        const options = createOptions({ cameraMode, freeArea: layout.freeArea });
-        playDemonstration(graph, options, 60, ({ pose }) => {
-          expect(
-            FRAMED_POINTS.filter(
+    describe.each([
+      { orientation: 'landscape', layout: LANDSCAPE, graph: landscapeGraph },
+      { orientation: 'portrait', layout: PORTRAIT, graph: portraitGraph },
+    ])('in $orientation', ({ layout, graph }) => {
+      test.each(['chase', 'topDown'] as const)(
+        'keeps the car in the free area of the %s camera',
+        (cameraMode) => {
+          const options = createOptions({ cameraMode, freeArea: layout.freeArea });
+
+          playDemonstration(graph, options, 60, ({ pose }) => {
+            const outsidePoints = FRAMED_POINTS.filter(
               (point) => !isInFreeArea(toVector(pose, point), graph.camera, layout),
-            ),
-          ).toEqual([]);
-        });
-      }
+            );
+            expect(outsidePoints).toEqual([]);
+          });
+        },
+      );
     });
 
     test('has no scenery between the lowest chase camera and the car', () => {
@@ -155,6 +157,13 @@ describe('a scene graph', () => {
     graph = createSceneGraph(course, LANDSCAPE.viewSize);
   });
 
+  /** Shows 10 s at 10 frames a second. */
+  function showSlowFrames() {
+    for (let index = 0; index < 100; index++) {
+      graph.showFrame(createFrame({ vehicle }), createOptions(), 0.1);
+    }
+  }
+
   test('frames the ground 3 m behind the bumper in R', () => {
     graph.showFrame(createFrame({ vehicle: { ...vehicle, gear: 'R' } }), createOptions(), 0);
 
@@ -178,11 +187,21 @@ describe('a scene graph', () => {
     graph.showFrame(createFrame({ vehicle }), createOptions(), 0);
     const callCount = renderFrame(graph).length;
 
-    for (let index = 0; index < 100; index++) {
-      graph.showFrame(createFrame({ vehicle }), createOptions(), 0.1);
-    }
+    showSlowFrames();
 
     expect(renderFrame(graph)).toHaveLength(callCount - 1);
+  });
+
+  test('shortens the draw distance at a low frame rate', () => {
+    const distantPoint = toVector(course.spawn, { forwardM: 150, leftM: 0 });
+    const isPointDrawn = () =>
+      projectPoint(distantPoint, graph.camera, LANDSCAPE.viewSize) !== null;
+    graph.showFrame(createFrame({ vehicle }), createOptions(), 0);
+    const wasPointDrawn = isPointDrawn();
+
+    showSlowFrames();
+
+    expect([wasPointDrawn, isPointDrawn()]).toEqual([true, false]);
   });
 
   test('disposes of every geometry and material', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import reference from '../../../test/fixtures/reeds-shepp-lengths.json';
+import { sumLengthsM } from '../../../test/guidance/drive';
 import { measureDistanceM } from '../../core/geometry/point';
 import { advancePose, type Pose } from '../../core/geometry/pose';
 import { wrapAngle } from '../../core/geometry/scalar';
@@ -16,7 +17,7 @@ function toPose([x, y, heading]: number[]): Pose {
 
 const referenceCases = reference.cases.map(({ start, goal, length }) => {
   const lengthsM = listConnections(toPose(start), toPose(goal), 540, reference.turningRadius).map(
-    (arcs) => arcs.reduce((sum, { lengthM }) => sum + Math.abs(lengthM), 0),
+    sumLengthsM,
   );
   return { excessM: Math.min(...lengthsM) - length };
 });
@@ -40,4 +41,13 @@ test('every connection ends at the goal', () => {
 
 test('no connection is shorter than the optimal Reeds–Shepp path', () => {
   expect(referenceCases.filter(({ excessM }) => excessM < -reference.tolerance.length)).toEqual([]);
+});
+
+test('the shortest connection is the optimal Reeds–Shepp path in 161 of 300 cases', () => {
+  // The Reeds–Shepp families with four or five arcs are not generated.
+  const optimalCases = referenceCases.filter(
+    ({ excessM }) => excessM <= reference.tolerance.length,
+  );
+
+  expect(optimalCases.length).toBe(161);
 });
