@@ -63,9 +63,9 @@ export function addPlayerDoorMirrors(builder: ModelBuilder): void {
 export function addCarShadow(builder: ModelBuilder): void {
   const shape = { roundness: 0.35, segmentCount: 16 };
   const size = [BODY_WIDTH_M - 0.25, BODY_LENGTH_M - 0.3] as const;
-  addSoftShadow(builder, [0, 0, 0], size, { ...shape, penumbra: 0.4, alpha: 0.75 });
-  addSoftShadow(builder, [0, 0.62, 0], size, { ...shape, penumbra: 0.26, alpha: 0.36 });
-  addSoftShadow(builder, [0, 1.2, -0.55], [1.15, 2.1], { ...shape, penumbra: 0.3, alpha: 0.22 });
+  addSoftShadow(builder, [0, 0, 0], size, { ...shape, penumbraM: 0.4, alpha: 0.75 });
+  addSoftShadow(builder, [0, 0.62, 0], size, { ...shape, penumbraM: 0.26, alpha: 0.36 });
+  addSoftShadow(builder, [0, 1.2, -0.55], [1.15, 2.1], { ...shape, penumbraM: 0.3, alpha: 0.22 });
 }
 
 function defineParkedCar(detail: CarDetail): PropDefinition {

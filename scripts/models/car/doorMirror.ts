@@ -1,5 +1,5 @@
 import { PALETTE } from '../../../src/scene/palette';
-import { mixColors } from '../mesh/math';
+import { mixColors } from '../mesh/colors';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import type { CarStyle } from './carStyle';
 
@@ -21,6 +21,6 @@ export function addDoorMirror(builder: ModelBuilder, { paint, subdivisionCount }
     [0, 0, -0.046],
     [0.14, 0.08],
     ({ y }) => mixColors('#4E5F7C', '#B5D9F5', 0.45 + y * 10),
-    { rotation: [0, Math.PI, 0], radius: 0.025, finish: FINISH.emissive },
+    { rotation: [0, Math.PI, 0], radiusM: 0.025, finish: FINISH.emissive },
   );
 }

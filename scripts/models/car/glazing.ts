@@ -1,5 +1,5 @@
 import { PALETTE } from '../../../src/scene/palette';
-import { mixColors } from '../mesh/math';
+import { mixColors } from '../mesh/colors';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import { addCabinPatch, type Patch, type Station } from './patches';
 import type { CarStyle } from './carStyle';

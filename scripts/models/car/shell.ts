@@ -2,7 +2,8 @@ import { MathUtils, type Color, type Vector3 } from 'three';
 
 import { lerp } from '../../../src/core/geometry/scalar';
 import { WHEEL_RADIUS_M } from '../../../src/scene/car/carLayout';
-import { computeNormal, createRange, scaleColor } from '../mesh/math';
+import { scaleColor } from '../mesh/colors';
+import { computeNormal, createRange } from '../mesh/math';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import type { CarStyle } from './carStyle';
 import {
@@ -49,14 +50,14 @@ export function addShell(builder: ModelBuilder, style: CarStyle): void {
 
 /** Returns arc lengths along the plan outline, dense around the bumpers and the wheel arches. */
 function listBodyColumns(subdivisionCount: number): number[] {
-  const archOffsets = createRange(0, Math.PI, 3 * subdivisionCount + 1).map(
-    (angle) => Math.cos(angle) * (ARCH_RADIUS_M - 0.001),
+  const archOffsetsM = createRange(0, Math.PI, 3 * subdivisionCount + 1).map(
+    (angleRad) => Math.cos(angleRad) * (ARCH_RADIUS_M - 0.001),
   );
-  const offsets = [ARCH_RADIUS_M + 0.004, ...archOffsets, -ARCH_RADIUS_M - 0.004];
+  const offsetsM = [ARCH_RADIUS_M + 0.004, ...archOffsetsM, -ARCH_RADIUS_M - 0.004];
   const [frontArch, rearArch] = AXLE_POSITIONS_Z.map((axleZ) =>
-    offsets.map((offset) => findArcM(axleZ + offset)),
+    offsetsM.map((offsetM) => findArcM(axleZ + offsetM)),
   );
-  const lastIndex = offsets.length - 1;
+  const lastIndex = offsetsM.length - 1;
   const bumperIntervalCount = 4 * subdivisionCount;
   return [
     ...createRange(0, frontArch[0], bumperIntervalCount).slice(0, -1),
@@ -91,20 +92,22 @@ function addWheelArch(
   { paint, subdivisionCount }: CarStyle,
   axleZ: number,
 ): void {
-  const getArchPoint = (angle: number, radiusM: number, offsetX: number): Vector3 => {
-    const y = WHEEL_RADIUS_M + Math.sin(angle) * (Math.sin(angle) < 0 ? ARCH_RADIUS_M : radiusM);
-    const point = getBodyPoint(findArcM(axleZ + Math.cos(angle) * radiusM), y);
+  const getArchPoint = (angleRad: number, radiusM: number, offsetX: number): Vector3 => {
+    const y =
+      WHEEL_RADIUS_M + Math.sin(angleRad) * (Math.sin(angleRad) < 0 ? ARCH_RADIUS_M : radiusM);
+    const point = getBodyPoint(findArcM(axleZ + Math.cos(angleRad) * radiusM), y);
     return point.setX(point.x + offsetX);
   };
-  const getLinerPoint = (angle: number, offsetX: number): Vector3 =>
-    getArchPoint(angle, 0.358, offsetX);
-  const getFlarePoint = (angle: number, ratio: number): Vector3 =>
-    getArchPoint(angle, lerp(0.358, 0.44, ratio), 0.016 * (1 - smoothstep(ratio, 0, 1.1)));
-  const getFlareColor = (angle: number): Color => scaleColor(paint, 0.72 + 0.28 * Math.sin(angle));
-  const angles = createRange(-0.36, Math.PI + 0.36, 5 * subdivisionCount + 1);
-  builder.addSurface(angles, [-0.3, 0.016], getLinerPoint, UNDERBODY_COLOR);
+  const getLinerPoint = (angleRad: number, offsetX: number): Vector3 =>
+    getArchPoint(angleRad, 0.358, offsetX);
+  const getFlarePoint = (angleRad: number, ratio: number): Vector3 =>
+    getArchPoint(angleRad, lerp(0.358, 0.44, ratio), 0.016 * (1 - smoothstep(ratio, 0, 1.1)));
+  const getFlareColor = (angleRad: number): Color =>
+    scaleColor(paint, 0.72 + 0.28 * Math.sin(angleRad));
+  const anglesRad = createRange(-0.36, Math.PI + 0.36, 5 * subdivisionCount + 1);
+  builder.addSurface(anglesRad, [-0.3, 0.016], getLinerPoint, UNDERBODY_COLOR);
   builder.addSurface(
-    angles,
+    anglesRad,
     createRange(0, 1, subdivisionCount - 1),
     getFlarePoint,
     getFlareColor,

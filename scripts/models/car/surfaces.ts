@@ -7,14 +7,14 @@ import {
   BODY_WIDTH_M,
   WHEELBASE_M,
 } from '../../../src/core/vehicle/dimensions';
-import { interpolateKeys, type Keys, type Triple } from '../mesh/math';
+import { evaluateSpline, type ControlPoints, type Triple } from '../mesh/math';
 
 /** The car's origin in model space is the ground under the center of its body. */
 export const AXLE_POSITIONS_Z = [WHEELBASE_M - BODY_CENTER_FORWARD_M, -BODY_CENTER_FORWARD_M];
 export const SILL_HEIGHT_M = 0.19;
 
 /** The left half of the plan outline as `[x, z]`, in fractions of the collision rectangle. */
-const PLAN_OUTLINE: Keys = [
+const PLAN_OUTLINE: ControlPoints = [
   [0, 1],
   [0.38, 0.997],
   [0.72, 0.982],
@@ -30,7 +30,7 @@ const PLAN_OUTLINE: Keys = [
   [0.38, -0.999],
   [0, -1],
 ];
-const BELT_HEIGHT_BY_Z: Keys = [
+const BELT_HEIGHT_BY_Z: ControlPoints = [
   [-2.1, 1.02],
   [-1.5, 1.03],
   [-0.3, 0.965],
@@ -41,7 +41,7 @@ const BELT_HEIGHT_BY_Z: Keys = [
 ];
 
 /** Insets from the plan outline, by height from the sill (0) to the belt line (1). */
-const SIDE_INSETS: Keys = [
+const SIDE_INSETS: ControlPoints = [
   [0, 0.035],
   [0.1, 0.015],
   [0.28, 0.028],
@@ -51,7 +51,7 @@ const SIDE_INSETS: Keys = [
   [0.96, 0.062],
   [1, 0.1],
 ];
-const FRONT_INSETS: Keys = [
+const FRONT_INSETS: ControlPoints = [
   [0, 0.06],
   [0.1, 0.02],
   [0.35, 0],
@@ -60,7 +60,7 @@ const FRONT_INSETS: Keys = [
   [0.93, 0.115],
   [1, 0.19],
 ];
-const REAR_INSETS: Keys = [
+const REAR_INSETS: ControlPoints = [
   [0, 0.13],
   [0.15, 0.04],
   [0.32, 0],
@@ -123,7 +123,7 @@ export function findArcM(z: number): number {
 }
 
 export function getBeltHeightM(z: number): number {
-  return interpolateKeys(BELT_HEIGHT_BY_Z, z);
+  return evaluateSpline(BELT_HEIGHT_BY_Z, z);
 }
 
 export function getBodyPoint(arcM: number, y: number): Vector3 {
@@ -131,8 +131,8 @@ export function getBodyPoint(arcM: number, y: number): Vector3 {
   const tangent = getPlanPoint(arcM + 0.08).sub(getPlanPoint(arcM - 0.08));
   const normal = new Vector3(-tangent.z, 0, tangent.x).normalize();
   const heightRatio = MathUtils.inverseLerp(SILL_HEIGHT_M, getBeltHeightM(point.z), y);
-  const endInsetM = interpolateKeys(point.z > 0 ? FRONT_INSETS : REAR_INSETS, heightRatio);
-  const insetM = lerp(interpolateKeys(SIDE_INSETS, heightRatio), endInsetM, normal.z ** 2);
+  const endInsetM = evaluateSpline(point.z > 0 ? FRONT_INSETS : REAR_INSETS, heightRatio);
+  const insetM = lerp(evaluateSpline(SIDE_INSETS, heightRatio), endInsetM, normal.z ** 2);
   return point.addScaledVector(normal, -insetM).setY(y);
 }
 

@@ -1,5 +1,5 @@
 import { PALETTE } from '../../../src/scene/palette';
-import { scaleColor } from '../mesh/math';
+import { scaleColor } from '../mesh/colors';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import type { CarStyle } from './carStyle';
 import { addBodyPatch, addRearPatch, type Patch, type Station } from './patches';

@@ -5,7 +5,8 @@ import { RAD_PER_DEG } from '../../../src/core/units';
 import { BODY_CENTER_FORWARD_M } from '../../../src/core/vehicle/dimensions';
 import { EYE_POINT } from '../../../src/scene/car/carLayout';
 import { PALETTE } from '../../../src/scene/palette';
-import { createRange, mixColors, type Triple } from '../mesh/math';
+import { mixColors } from '../mesh/colors';
+import { createRange, type Triple } from '../mesh/math';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import { INTERIOR_COLORS as COLORS } from './colors';
 import { addDashboard } from './dashboard';
@@ -74,20 +75,20 @@ export function addCabin(builder: ModelBuilder): void {
 function getBonnetPoint(z: number, sideRatio: number): Vector3 {
   const eyeDistanceM = z + BODY_CENTER_FORWARD_M - EYE_POINT.forwardM;
   const sightLineY = EYE_POINT.heightM - eyeDistanceM * Math.tan(BONNET_EDGE_ANGLE_RAD);
-  const crease = 0.012 * Math.exp(-(((Math.abs(sideRatio) - 0.62) / 0.14) ** 2));
-  const camber = 0.012 * sideRatio ** 2 + 0.045 * sideRatio ** 8;
-  const y = sightLineY - 0.28 * (z - BONNET_EDGE_Z) ** 2 - camber + crease;
+  const creaseM = 0.012 * Math.exp(-(((Math.abs(sideRatio) - 0.62) / 0.14) ** 2));
+  const camberM = 0.012 * sideRatio ** 2 + 0.045 * sideRatio ** 8;
+  const y = sightLineY - 0.28 * (z - BONNET_EDGE_Z) ** 2 - camberM + creaseM;
   return new Vector3(sideRatio * lerp(0.83, 0.78, z - 1), y, z);
 }
 
 function addTube(
   builder: ModelBuilder,
   points: readonly Triple[],
-  radius: number,
+  radiusM: number,
   color: string,
 ): void {
   const curve = new CatmullRomCurve3(points.map((point) => new Vector3(...point)));
-  builder.addGeometry(new TubeGeometry(curve, points.length * 3, radius, 8), color);
+  builder.addGeometry(new TubeGeometry(curve, points.length * 3, radiusM, 8), color);
 }
 
 function addPillars(builder: ModelBuilder): void {
@@ -100,11 +101,11 @@ function addPillars(builder: ModelBuilder): void {
 function addTrimmedTube(
   builder: ModelBuilder,
   points: readonly Triple[],
-  radius: number,
+  radiusM: number,
   sealOffset: Triple,
 ): void {
-  addTube(builder.withTransform({ position: sealOffset }), points, radius * 0.9, PALETTE.dark);
-  addTube(builder, points, radius, COLORS.pillar);
+  addTube(builder.withTransform({ position: sealOffset }), points, radiusM * 0.9, PALETTE.dark);
+  addTube(builder, points, radiusM, COLORS.pillar);
 }
 
 function addRoof(builder: ModelBuilder): void {
@@ -119,10 +120,10 @@ function addRoof(builder: ModelBuilder): void {
   );
   addTube(builder, WINDSCREEN_HEADER, 0.026, COLORS.leather);
   addTube(builder, REAR_HEADER, 0.04, COLORS.leather);
-  builder.addRoundedBox([0, 1.452, 0.17], [0.14, 0.024, 0.14], COLORS.pillar, { radius: 0.012 });
+  builder.addRoundedBox([0, 1.452, 0.17], [0.14, 0.024, 0.14], COLORS.pillar, { radiusM: 0.012 });
   builder.addMirrored((half) =>
     half.addPanel([0.35, 1.43, 0.165], [0.36, 0.13], COLORS.pillar, {
-      radius: 0.035,
+      radiusM: 0.035,
       rotation: [Math.PI / 2, 0, 0],
     }),
   );
@@ -134,7 +135,7 @@ function addDoors(builder: ModelBuilder): void {
   );
   const sill = builder.withTransform({ position: [0.795, 0.885, -0.47], rotation: [0.025, 0, 0] });
   sill.addRoundedBox([0, 0, 0], [0.1, 0.12, 3], COLORS.dashboard, {
-    radius: 0.04,
+    radiusM: 0.04,
     cornerSegmentCount: 2,
     finish: FINISH.plastic,
   });
@@ -143,10 +144,10 @@ function addDoors(builder: ModelBuilder): void {
   builder.addBox([0.77, 0.6, -0.56], [0.05, 0.54, 0.1], COLORS.dashboard);
   for (const z of [-0.05, -1.02]) {
     builder.addPanel([0.758, 0.77, z + 0.26], [0.16, 0.05], COLORS.recess, {
-      radius: 0.022,
+      radiusM: 0.022,
       rotation: [0, -Math.PI / 2, 0],
     });
     builder.addBox([0.755, 0.775, z + 0.26], [0.012, 0.016, 0.12], COLORS.chrome);
-    builder.addRoundedBox([0.75, 0.65, z], [0.12, 0.06, 0.66], COLORS.leather, { radius: 0.028 });
+    builder.addRoundedBox([0.75, 0.65, z], [0.12, 0.06, 0.66], COLORS.leather, { radiusM: 0.028 });
   }
 }

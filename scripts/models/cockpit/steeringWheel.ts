@@ -39,6 +39,6 @@ function addSpokes(builder: ModelBuilder): void {
     .withTransform({ rotation: [0, 0, 0.62] })
     .addBox([0, -0.1, 0], [0.011, 0.12, 0.012], COLORS.chrome, { finish: FINISH.paint });
   for (const x of [0.09, 0.118]) {
-    builder.addPanel([x, 0, 0.01], [0.021, 0.022], '#566074', { radius: 0.005 });
+    builder.addPanel([x, 0, 0.01], [0.021, 0.022], '#566074', { radiusM: 0.005 });
   }
 }

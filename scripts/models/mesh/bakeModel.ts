@@ -28,17 +28,14 @@ export function bakeModel(...variants: readonly AddParts[]): BakedModel {
     finish: finish.map((value) => Math.round(value * 100)),
     colors: vertexLists.map((vertices) => packColor(vertices[index].color, vertices[index].alpha)),
   }));
-  const vertices = [...new Map(corners.map((corner) => [JSON.stringify(corner), corner])).values()];
-  const indexByKey = Object.fromEntries(
-    vertices.map((vertex, index) => [JSON.stringify(vertex), index]),
-  );
+  const { vertices, indices } = mergeEqualVertices(corners);
 
   return {
     positions: vertices.flatMap(({ position }) => position),
     normals: vertices.flatMap(({ normal }) => normal),
     finishes: vertices.flatMap(({ finish }) => finish),
     colorVariants: variants.map((_, index) => vertices.map(({ colors }) => colors[index])),
-    indices: corners.map((corner) => indexByKey[JSON.stringify(corner)]),
+    indices,
   };
 }
 
@@ -57,4 +54,21 @@ function buildVertices(addParts: AddParts): Required<Vertex>[] {
   const builder = new ModelBuilder().withTransform({ rotation: [0, Math.PI / 2, 0] });
   addParts(builder);
   return builder.vertices;
+}
+
+/** Returns the distinct `corners`, and the index of each corner among them. */
+function mergeEqualVertices<Corner>(corners: readonly Corner[]): {
+  vertices: Corner[];
+  indices: number[];
+} {
+  const vertices: Corner[] = [];
+  const indexByKey = new Map<string, number>();
+  const indices = corners.map((corner) => {
+    const key = JSON.stringify(corner);
+    const index = indexByKey.get(key) ?? vertices.length;
+    indexByKey.set(key, index);
+    vertices[index] = corner;
+    return index;
+  });
+  return { vertices, indices };
 }

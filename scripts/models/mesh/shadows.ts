@@ -1,43 +1,44 @@
 import { Vector3 } from 'three';
 
 import { PALETTE } from '../../../src/scene/palette';
-import { createRange, FULL_TURN_RAD, raiseKeepingSign, type Triple } from './math';
+import { createRange, FULL_TURN_RAD, computeSignedPower, type Triple } from './math';
 import type { ModelBuilder } from './ModelBuilder';
 
-export const SHADOW_ALPHA = 0.27;
+const SOFT_SHADOW_ALPHA = 0.27;
+export const HARD_SHADOW_ALPHA = SOFT_SHADOW_ALPHA * 0.8;
 
 /** Only the sunlit faces of a flattened box pass face culling, so no point is darkened twice. */
 export function addBoxShadow(builder: ModelBuilder, position: Triple, size: Triple): void {
-  builder.addBox(position, size, PALETTE.shadow, { alpha: SHADOW_ALPHA * 0.8 });
+  builder.addBox(position, size, PALETTE.shadow, { alpha: HARD_SHADOW_ALPHA });
 }
 
 export function addPoleShadow(
   builder: ModelBuilder,
-  radius: number,
-  height: number,
-  topRadius = radius,
+  radiusM: number,
+  heightM: number,
+  topRadiusM = radiusM,
 ): void {
-  builder.addCylinder([0, 0, 0], [radius, topRadius, height], PALETTE.shadow, {
+  builder.addCylinder([0, 0, 0], [radiusM, topRadiusM, heightM], PALETTE.shadow, {
     segmentCount: 4,
-    alpha: SHADOW_ALPHA * 0.8,
+    alpha: HARD_SHADOW_ALPHA,
   });
 }
 
-/** Adds a horizontal cross-section of an object, whose edge fades over `penumbra` meters. */
+/** Adds a horizontal cross-section of an object, whose edge fades over `penumbraM`. */
 export function addSoftShadow(
   builder: ModelBuilder,
   position: Triple,
-  [width, length]: readonly [number, number],
-  { penumbra = 0.4, alpha = SHADOW_ALPHA, roundness = 1, segmentCount = 10 } = {},
+  [widthM, lengthM]: readonly [number, number],
+  { penumbraM = 0.4, alpha = SOFT_SHADOW_ALPHA, roundness = 1, segmentCount = 10 } = {},
 ): void {
   const [outerRing, innerRing, center] = [0, 1, 2];
-  const angles = createRange(0, FULL_TURN_RAD, segmentCount);
+  const anglesRad = createRange(0, FULL_TURN_RAD, segmentCount);
   builder
     .withTransform({ position })
-    .addGrid(angles, [outerRing, innerRing, center], (angle, ring) => {
-      const margin = ring === outerRing ? penumbra : 0;
-      const x = raiseKeepingSign(Math.sin(angle), roundness) * (width / 2 + margin);
-      const z = raiseKeepingSign(Math.cos(angle), roundness) * (length / 2 + margin);
+    .addGrid(anglesRad, [outerRing, innerRing, center], (angleRad, ring) => {
+      const marginM = ring === outerRing ? penumbraM : 0;
+      const x = computeSignedPower(Math.sin(angleRad), roundness) * (widthM / 2 + marginM);
+      const z = computeSignedPower(Math.cos(angleRad), roundness) * (lengthM / 2 + marginM);
       return {
         position: ring === center ? new Vector3() : new Vector3(x, 0, z),
         color: PALETTE.shadow,

@@ -11,7 +11,7 @@ import {
 
 interface HouseShape {
   /** Height of the window centers on each floor. */
-  readonly windowHeights: readonly number[];
+  readonly windowHeightsM: readonly number[];
   readonly hasFrontGable: boolean;
 }
 
@@ -21,7 +21,7 @@ interface HouseColors extends BlockColors {
 
 const SIDE_M = 6.8;
 const WALL_Z = SIDE_M / 2;
-const WINDOW_SIZE = [0.95, 1.25] as const;
+const WINDOW_SIZE_M = [0.95, 1.25] as const;
 const HOUSE_COLORS: HouseColors[] = [
   { wall: '#F8E3B8', roof: '#CF6F54', door: '#2F7F86' },
   { wall: '#F8CDBB', roof: '#66748F', door: '#C8553F' },
@@ -30,9 +30,9 @@ const HOUSE_COLORS: HouseColors[] = [
   { wall: '#D9EEDC', roof: '#78849B', door: '#2F7F86' },
 ];
 
-export const COTTAGE = defineHouse({ windowHeights: [1.65], hasFrontGable: false });
-export const HOUSE = defineHouse({ windowHeights: [1.65, 4.05], hasFrontGable: false });
-export const GABLED_HOUSE = defineHouse({ windowHeights: [1.65, 4.05], hasFrontGable: true });
+export const COTTAGE = defineHouse({ windowHeightsM: [1.65], hasFrontGable: false });
+export const HOUSE = defineHouse({ windowHeightsM: [1.65, 4.05], hasFrontGable: false });
+export const GABLED_HOUSE = defineHouse({ windowHeightsM: [1.65, 4.05], hasFrontGable: true });
 
 export const GARDEN_PATH: PropDefinition = {
   variants: [
@@ -48,19 +48,19 @@ export const GARDEN_PATH: PropDefinition = {
 
 function defineHouse(shape: HouseShape): PropDefinition {
   const size: BlockSize = {
-    width: SIDE_M,
-    depth: SIDE_M,
-    height: Math.max(...shape.windowHeights) + 1.5,
-    rise: 2.4,
+    widthM: SIDE_M,
+    depthM: SIDE_M,
+    heightM: Math.max(...shape.windowHeightsM) + 1.5,
+    riseM: 2.4,
   };
   const alignRidge = (builder: ModelBuilder): ModelBuilder =>
     builder.withTransform({ rotation: [0, shape.hasFrontGable ? Math.PI / 2 : 0, 0] });
   return {
     variants: HOUSE_COLORS.map((colors) => (builder) => {
       addGabledBlock(alignRidge(builder), size, colors);
-      addChimney(alignRidge(builder), size.height + size.rise);
+      addChimney(alignRidge(builder), size.heightM + size.riseM);
       addWindows(builder, shape, colors.door);
-      if (shape.hasFrontGable) addWindow(builder, [0, size.height + 0.7, WALL_Z], [0.65, 0.75]);
+      if (shape.hasFrontGable) addWindow(builder, [0, size.heightM + 0.7, WALL_Z], [0.65, 0.75]);
       addEntrance(builder.withTransform({ position: [0, 0, WALL_Z] }), colors);
     }),
     addShadow: (builder) => addGabledShadow(alignRidge(builder), size),
@@ -76,12 +76,12 @@ function addWindows(builder: ModelBuilder, shape: HouseShape, shutterColor: stri
   builder.addMirrored((half) => {
     const side = half.withTransform({ rotation: [0, Math.PI / 2, 0] });
     const back = half.withTransform({ rotation: [0, Math.PI, 0] });
-    for (const y of shape.windowHeights) {
-      addWindow(half, [2.1, y, WALL_Z], WINDOW_SIZE, shutterColor);
-      addWindow(side, [-1.5, y, WALL_Z], WINDOW_SIZE);
-      addWindow(side, [1.5, y, WALL_Z], WINDOW_SIZE);
+    for (const y of shape.windowHeightsM) {
+      addWindow(half, [2.1, y, WALL_Z], WINDOW_SIZE_M, shutterColor);
+      addWindow(side, [-1.5, y, WALL_Z], WINDOW_SIZE_M);
+      addWindow(side, [1.5, y, WALL_Z], WINDOW_SIZE_M);
     }
-    addWindow(back, [1.6, Math.max(...shape.windowHeights), WALL_Z], WINDOW_SIZE);
+    addWindow(back, [1.6, Math.max(...shape.windowHeightsM), WALL_Z], WINDOW_SIZE_M);
   });
 }
 

@@ -11,7 +11,8 @@ import { lerp } from '../../../src/core/geometry/scalar';
 import { PALETTE } from '../../../src/scene/palette';
 import { createRandom } from '../../../src/scene/random';
 import type { PropDefinition } from '../mesh/bakeModel';
-import { createRange, mixColors, type Triple } from '../mesh/math';
+import { mixColors } from '../mesh/colors';
+import { createRange, type Triple } from '../mesh/math';
 import { FINISH, type AddParts, type ModelBuilder } from '../mesh/ModelBuilder';
 import { addBoxShadow, addPoleShadow, addSoftShadow } from '../mesh/shadows';
 
@@ -43,10 +44,10 @@ const HEDGE_SECTION = [
   { y: 0, z: -0.34 },
 ];
 const CONIFER_TIERS = [
-  { y: 0.8, radius: 1.45, height: 2.2 },
-  { y: 1.9, radius: 1.15, height: 2 },
-  { y: 2.95, radius: 0.82, height: 1.7 },
-  { y: 3.9, radius: 0.5, height: 1.3 },
+  { y: 0.8, radiusM: 1.45, heightM: 2.2 },
+  { y: 1.9, radiusM: 1.15, heightM: 2 },
+  { y: 2.95, radiusM: 0.82, heightM: 1.7 },
+  { y: 3.9, radiusM: 0.5, heightM: 1.3 },
 ];
 
 export const ROUND_TREE: PropDefinition = {
@@ -103,7 +104,7 @@ export const BUSH: PropDefinition = {
     );
   }),
   addShadow: (builder) =>
-    addSoftShadow(builder, [0.1, 0.3, 0], [1.1, 1], { penumbra: 0.3, segmentCount: 7 }),
+    addSoftShadow(builder, [0.1, 0.3, 0], [1.1, 1], { penumbraM: 0.3, segmentCount: 7 }),
 };
 
 export const HEDGE = defineHedge(9);
@@ -115,8 +116,8 @@ export const FLOWERS: PropDefinition = {
 
 export const GRASS_TUFT: PropDefinition = { variants: [addGrassTuft] };
 
-function addTrunk(builder: ModelBuilder, height: number): void {
-  builder.addCylinder([0, 0, 0], [0.17, 0.11, height], TRUNK_COLOR, { segmentCount: 4 });
+function addTrunk(builder: ModelBuilder, heightM: number): void {
+  builder.addCylinder([0, 0, 0], [0.17, 0.11, heightM], TRUNK_COLOR, { segmentCount: 4 });
 }
 
 /** Adds `sphere` with an uneven surface and a vertical color gradient. */
@@ -143,17 +144,17 @@ function addFoliage(
 }
 
 function defineHedge(columnCount: number): PropDefinition {
-  const getColor = ({ y }: Vector3, bulge = 0): Color =>
-    mixColors('#2F6A4B', '#78B05C', y + bulge * 4);
+  const getColor = ({ y }: Vector3, bulgeM = 0): Color =>
+    mixColors('#2F6A4B', '#78B05C', y + bulgeM * 4);
   const addHedge: AddParts = (builder) => {
     const { getNumber } = createRandom(9);
     const columns = createRange(-HEDGE_HALF_LENGTH_M, HEDGE_HALF_LENGTH_M, columnCount);
     builder.addGrid(columns, [...HEDGE_SECTION.keys()], (x, row) => {
       const { y, z } = HEDGE_SECTION[row];
-      const bulge = y > 0 && Math.abs(x) < HEDGE_HALF_LENGTH_M ? getNumber(-0.045, 0.045) : 0;
+      const bulgeM = y > 0 && Math.abs(x) < HEDGE_HALF_LENGTH_M ? getNumber(-0.045, 0.045) : 0;
       const normal = new Vector3(0, Math.max(y - 0.55, 0), z).normalize();
-      const position = new Vector3(x, y, z).addScaledVector(normal, bulge);
-      return { position, normal, color: getColor(position, bulge) };
+      const position = new Vector3(x, y, z).addScaledVector(normal, bulgeM);
+      return { position, normal, color: getColor(position, bulgeM) };
     });
     const endPoints = HEDGE_SECTION.map(({ y, z }): Triple => [-HEDGE_HALF_LENGTH_M, y, z]);
     builder.addMirrored((half) => half.addPolygon(endPoints, getColor));
@@ -167,13 +168,13 @@ function defineHedge(columnCount: number): PropDefinition {
 
 function addConifer(builder: ModelBuilder): void {
   addTrunk(builder, 1);
-  for (const { y, radius, height } of CONIFER_TIERS) {
-    const geometry = new ConeGeometry(radius, height, 8, 1, true).toNonIndexed();
+  for (const { y, radiusM, heightM } of CONIFER_TIERS) {
+    const geometry = new ConeGeometry(radiusM, heightM, 8, 1, true).toNonIndexed();
     geometry.computeVertexNormals();
     builder.addGeometry(
       geometry,
       (point) => mixColors('#245C50', '#5A9C6C', 0.25 + y * 0.14 - point.y * 0.3),
-      { position: [0, y + height / 2, 0], rotation: [0, y, 0] },
+      { position: [0, y + heightM / 2, 0], rotation: [0, y, 0] },
     );
   }
 }
@@ -196,10 +197,10 @@ function createFlowers(color: string): AddParts {
 
 function addGrassTuft(builder: ModelBuilder): void {
   for (const leanRad of [-0.55, 0, 0.5]) {
-    const height = 0.26 - Math.abs(leanRad) * 0.12;
+    const heightM = 0.26 - Math.abs(leanRad) * 0.12;
     builder.addCylinder(
       [-leanRad * 0.18, 0, 0],
-      [0.04, 0, height],
+      [0.04, 0, heightM],
       ({ y }) => (y > 0 ? PALETTE.grassLight : PALETTE.grassDark),
       { segmentCount: 3, rotation: [0, 0, leanRad] },
     );

@@ -5,8 +5,8 @@ import type { PropDefinition } from '../mesh/bakeModel';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import { addGabledBlock, addGabledShadow, addWindow, type BlockSize } from './buildingParts';
 
-const WINGS: BlockSize = { width: 24, depth: 7, height: 3.9, rise: 2 };
-const HALL: BlockSize = { width: 8, depth: 6.4, height: 5.4, rise: 2 };
+const WINGS: BlockSize = { widthM: 24, depthM: 7, heightM: 3.9, riseM: 2 };
+const HALL: BlockSize = { widthM: 8, depthM: 6.4, heightM: 5.4, riseM: 2 };
 const ROOF_COLOR = '#CF6F54';
 
 export const SCHOOL: PropDefinition = {

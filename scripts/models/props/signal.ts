@@ -1,7 +1,7 @@
 import type { LightPhase } from '../../../src/core/simulation/trafficLights';
 import { PALETTE } from '../../../src/scene/palette';
 import type { PropDefinition } from '../mesh/bakeModel';
-import { mixColors } from '../mesh/math';
+import { mixColors } from '../mesh/colors';
 import { FINISH, type ModelBuilder } from '../mesh/ModelBuilder';
 import { addBoxShadow, addPoleShadow } from '../mesh/shadows';
 
@@ -36,14 +36,14 @@ function addSignal(builder: ModelBuilder): void {
   builder.addCylinder([0, 0, -0.1], [0.09, 0.06, 2.4], PALETTE.metal);
   builder.addBox([0, HEAD_Y, -0.13], [0.44, 1.26, 0.24], HOUSING_COLOR);
   builder.addPanel([0, HEAD_Y, 0], [0.7, 1.54], PALETTE.metal, {
-    radius: 0.2,
+    radiusM: 0.2,
     rotation: [0, Math.PI, 0],
   });
   builder.addPanel([0, HEAD_Y, 0], [0.7, 1.54], PALETTE.white, {
-    radius: 0.2,
+    radiusM: 0.2,
     finish: FINISH.retroreflective,
   });
-  builder.addPanel([0, HEAD_Y, 0.02], [0.59, 1.43], HOUSING_COLOR, { radius: 0.15 });
+  builder.addPanel([0, HEAD_Y, 0.02], [0.59, 1.43], HOUSING_COLOR, { radiusM: 0.15 });
   for (const { y, color } of Object.values(LENSES)) {
     builder.addDisc([0, y, 0.04], 0.17, mixColors(HOUSING_COLOR, color, 0.07), {
       finish: FINISH.emissive,

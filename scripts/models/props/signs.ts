@@ -64,9 +64,9 @@ function defineSign({ color, borderColor, rollRad }: Plate, addSymbol: AddParts)
     const center = builder.withTransform({ position: PLATE_CENTER, scale: [1.15, 1.15, 1] });
     const plate = center.withTransform({ rotation: [0, 0, rollRad] });
     builder.addCylinder([0, 0, 0], [0.035, 0.035, 2.5], POST_COLOR);
-    plate.addPanel([0, 0, 0], [0.7, 0.7], POST_COLOR, { radius: 0.09, rotation: [0, Math.PI, 0] });
-    plate.addPanel([0, 0, 0], [0.7, 0.7], borderColor, { radius: 0.09, ...ENAMEL });
-    plate.addPanel([0, 0, 0.01], [0.64, 0.64], color, { radius: 0.06, ...ENAMEL });
+    plate.addPanel([0, 0, 0], [0.7, 0.7], POST_COLOR, { radiusM: 0.09, rotation: [0, Math.PI, 0] });
+    plate.addPanel([0, 0, 0], [0.7, 0.7], borderColor, { radiusM: 0.09, ...ENAMEL });
+    plate.addPanel([0, 0, 0.01], [0.64, 0.64], color, { radiusM: 0.06, ...ENAMEL });
     addSymbol(center.withTransform({ position: [0, 0, 0.02] }));
   };
   return {

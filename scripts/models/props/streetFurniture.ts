@@ -2,7 +2,8 @@ import { QuadraticBezierCurve3, TubeGeometry, Vector3 } from 'three';
 
 import { PALETTE } from '../../../src/scene/palette';
 import type { PropDefinition } from '../mesh/bakeModel';
-import { createRange, scaleColor, type Triple } from '../mesh/math';
+import { scaleColor } from '../mesh/colors';
+import { createRange, type Triple } from '../mesh/math';
 import type { ModelBuilder } from '../mesh/ModelBuilder';
 import { addBoxShadow, addPoleShadow } from '../mesh/shadows';
 
@@ -48,11 +49,11 @@ function addCone(builder: ModelBuilder): void {
 }
 
 function addConeBands(builder: ModelBuilder, segmentCount: number): void {
-  const getRadius = (y: number): number => 0.16 - y * 0.2;
+  const getRadiusM = (y: number): number => 0.16 - y * 0.2;
   for (const { bottomY, topY, color } of CONE_BANDS) {
     builder.addCylinder(
       [0, bottomY, 0],
-      [getRadius(bottomY), getRadius(topY), topY - bottomY],
+      [getRadiusM(bottomY), getRadiusM(topY), topY - bottomY],
       color,
       { segmentCount, finish: [0, 0.4] },
     );
@@ -61,11 +62,11 @@ function addConeBands(builder: ModelBuilder, segmentCount: number): void {
 
 function addPole(builder: ModelBuilder): void {
   const bandCount = 5;
-  const bandHeight = POLE_HEIGHT_M / bandCount;
+  const bandHeightM = POLE_HEIGHT_M / bandCount;
   for (let index = 0; index < bandCount; index++) {
     builder.addCylinder(
-      [0, index * bandHeight, 0],
-      [0.05, 0.05, bandHeight],
+      [0, index * bandHeightM, 0],
+      [0.05, 0.05, bandHeightM],
       index % 2 ? PALETTE.dark : PALETTE.guide,
     );
   }
