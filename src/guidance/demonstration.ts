@@ -12,7 +12,7 @@ import { createPathFollower, createSegmentFollower } from './follower/pathFollow
 
 const FRAMES_PER_YIELD = 1 / MAX_FRAME_DELTA_SEC;
 
-export interface Demonstration {
+interface Demonstration {
   readonly finalState: SimulationState;
   readonly recording: Recording;
   /** The run time at which each step of the reference path starts. */

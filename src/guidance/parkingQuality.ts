@@ -8,7 +8,7 @@ import { findNearestSegment } from '../core/vehicle/clearance';
 /** A curb this close to a long side of the goal borders it. */
 const BORDER_TOLERANCE_M = 0.1;
 
-export interface ParkingQuality {
+interface ParkingQuality {
   /** The gap to the nearest curb beside the car; `null` in a bay that has none. */
   readonly curbGapM: number | null;
   readonly headingErrorDeg: number;

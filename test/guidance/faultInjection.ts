@@ -32,7 +32,7 @@ const DISTANCE_NOISE_M = 0.05;
 const MAX_U_TURN_COSINE = -0.9;
 
 /** How a drive of one manoeuvre differs from the reference path. */
-export interface DrivingErrors {
+interface DrivingErrors {
   /** Index into the manoeuvres of the reference path. */
   readonly manoeuvreIndex: number;
   /** The first turn starts this much too late. */

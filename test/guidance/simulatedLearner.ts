@@ -24,7 +24,7 @@ const BRAKE_RANGE = [0.25, 0.55] as const;
 /** The standard deviation of the steering wheel angle from each mark. */
 const STEERING_NOISE_DEG = 10;
 
-export interface CuedRun extends Run {
+interface CuedRun extends Run {
   /** The cue on the screen in each tick. */
   readonly cues: readonly Cue[];
 }

@@ -11,14 +11,14 @@ import type { Random } from './random';
 import { sampleRandomStates } from './randomDriving';
 import { driveByCues } from './simulatedLearner';
 
-export interface FaultTrial {
+interface FaultTrial {
   readonly injectedFault: Fault;
   readonly diagnosis: Diagnosis | null;
   /** Whether the same drive succeeds with the stated distance applied; `null` if none is stated. */
   readonly isCleared: boolean | null;
 }
 
-export interface RecoveryTrial {
+interface RecoveryTrial {
   readonly context: SimulationContext;
   readonly state: SimulationState;
   readonly path: DrivePath | null;

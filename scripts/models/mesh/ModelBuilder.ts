@@ -43,9 +43,9 @@ export interface Vertex {
 }
 
 /** One color, or the color at a point in the shape's own coordinates. */
-export type Paint = ColorRepresentation | ((point: Vector3) => ColorRepresentation);
+type Paint = ColorRepresentation | ((point: Vector3) => ColorRepresentation);
 
-export interface ShapeOptions extends Transform {
+interface ShapeOptions extends Transform {
   readonly finish?: Finish;
   readonly alpha?: number;
 }

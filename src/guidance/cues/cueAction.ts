@@ -21,7 +21,7 @@ const AT_FULL_LOCK_DEG = 10;
 /** A car that stands this far before its waiting position at a light has reached it. */
 const LIGHT_TOLERANCE_M = 3;
 
-export interface CueSituation {
+interface CueSituation {
   readonly vehicle: VehicleState;
   readonly segment: CueSegment;
   /** Distance to the target of `segment`; negative beyond it. */

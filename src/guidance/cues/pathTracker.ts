@@ -23,7 +23,7 @@ const ON_PATH_MISMATCH_M = 1.5;
 const ON_PATH_LOOKAHEAD_M = 3;
 const PATH_CHECK_INTERVAL_M = 0.25;
 
-export interface PathPosition {
+interface PathPosition {
   readonly segmentIndex: number;
   readonly isOffPath: boolean;
 }

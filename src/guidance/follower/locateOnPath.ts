@@ -6,7 +6,7 @@ import { measurePathError } from './pathError';
 /** Separates two segments that cover the same ground in opposite gears. */
 const GEAR_MISMATCH_M = 1;
 
-export interface PathLocation {
+interface PathLocation {
   readonly segmentIndex: number;
   /** Distance to the segment, plus distance equivalents of a different heading and gear. */
   readonly mismatchM: number;

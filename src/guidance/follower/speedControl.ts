@@ -20,7 +20,7 @@ const STOP_LINE_MARGIN_M = 1;
 const SLOWDOWN_MARGIN_M = 0.5;
 export const STOP_TOLERANCE_M = 0.03;
 
-export type PedalInput = Pick<ControlInput, 'throttle' | 'brake'>;
+type PedalInput = Pick<ControlInput, 'throttle' | 'brake'>;
 
 export const HOLDING_BRAKE: PedalInput = { throttle: 0, brake: 0.4 };
 

@@ -33,7 +33,7 @@ export interface SweepState {
   readonly expectedClearanceM: number;
 }
 
-export interface Sweep extends SweepState {
+interface Sweep extends SweepState {
   /** The signed part of the arc that keeps its clearance. */
   readonly lengthM: number;
 }

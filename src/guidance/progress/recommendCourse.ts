@@ -3,7 +3,7 @@ import { DIFFICULTIES, type Difficulty } from '../../core/course/difficulty';
 import { MAX_STARS } from '../../core/scoring/score';
 import { getBestStars, type Progress } from './progress';
 
-export interface Recommendation<CourseType> {
+interface Recommendation<CourseType> {
   readonly course: CourseType;
   readonly difficulty: Difficulty;
   readonly reason:

@@ -4,7 +4,7 @@ import type { Fault } from '../../core/attempt/diagnosis';
 const RECENT_RUN_COUNT = 5;
 const MIN_OCCURRENCE_COUNT = 2;
 
-export interface RecurringFault {
+interface RecurringFault {
   readonly fault: Fault;
   readonly occurrenceCount: number;
   readonly runCount: number;

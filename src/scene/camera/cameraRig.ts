@@ -17,7 +17,7 @@ interface Transition {
   readonly elapsedSec: number;
 }
 
-export interface CameraRig {
+interface CameraRig {
   /** Advances every camera. A change of `mode` starts a transition if `isAnimated`. */
   followVehicle(input: CameraInput, mode: CameraMode, isAnimated: boolean): Viewpoint;
 }

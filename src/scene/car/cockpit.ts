@@ -30,7 +30,7 @@ const TACHOMETER_RATIOS = [0.12, 0.6] as const;
 const DOOR_MIRROR_LOOK_YAW_RAD = 0.2;
 
 /** The interior of the player's car, in the car's own coordinates. */
-export interface Cockpit {
+interface Cockpit {
   readonly root: Group;
   showFrame(frame: SceneFrame): void;
 }

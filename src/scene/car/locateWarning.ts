@@ -7,7 +7,7 @@ import {
   REAR_OVERHANG_M,
 } from '../../core/vehicle/dimensions';
 
-export interface WarningLocation extends LocalPoint {
+interface WarningLocation extends LocalPoint {
   /** The direction of the obstacle, counterclockwise from the car's heading. */
   readonly bearingRad: number;
 }

@@ -10,7 +10,7 @@ import { createMesh, LAYERS, type Layer } from '../rendering/meshes';
 import { WHEEL_RADIUS_M } from './carLayout';
 
 /** The exterior of the player's car, in the car's own coordinates. */
-export interface PlayerCar {
+interface PlayerCar {
   readonly root: Group;
   showVehicle(vehicle: VehicleState, travelM: number): void;
 }

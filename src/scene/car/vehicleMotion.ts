@@ -6,7 +6,7 @@ import type { VehicleState } from '../../core/vehicle/vehicleState';
 const MAX_TIME_SCALE = 3;
 const JUMP_TOLERANCE_M = 0.1;
 
-export interface VehicleMotion {
+interface VehicleMotion {
   /** Whether the vehicle moved further than it could drive, as in a restart or a replay seek. */
   readonly isJump: boolean;
   /** Distance driven, negative in reverse. */

@@ -47,7 +47,7 @@ const NEAR_PLANE_M = 0.25;
 const DRAW_DISTANCE_M = 62;
 const HORIZONTAL_FLIP = new Vector3(-1, 1, 1);
 
-export interface MirrorCamera {
+interface MirrorCamera {
   /** Its projection reverses left and right, and with them the winding order of triangles. */
   readonly camera: PerspectiveCamera;
   followVehicle(vehicle: VehicleState, smoothingSec: number, size: ViewSize): void;

@@ -16,7 +16,7 @@ type MirrorRects = SceneProps['mirrorRects'];
  * The mirror images go straight to the screen before the main view, whose `mask` then keeps it
  * from drawing over them. Render targets would need a second program for every material.
  */
-export interface Mirrors {
+interface Mirrors {
   readonly mask: Mesh;
   /** `rects` is `null` while the mirrors are hidden. */
   followVehicle(vehicle: VehicleState, smoothingSec: number, rects: MirrorRects | null): void;

@@ -1,4 +1,4 @@
-export interface Quality {
+interface Quality {
   readonly drawDistanceM: number;
   /** Cars and other obstacles keep their shadows at every level. */
   readonly showsSceneryShadows: boolean;
@@ -16,7 +16,7 @@ const SAMPLE_DURATION_SEC = 2;
 /** A longer frame counts as this long, so that one stall does not lower the quality. */
 const MAX_FRAME_DURATION_SEC = 0.2;
 
-export interface AdaptiveQuality {
+interface AdaptiveQuality {
   recordFrame(deltaSec: number): void;
   getQuality(): Quality;
 }

@@ -2,7 +2,7 @@ import { Color } from 'three';
 
 import { PALETTE } from '../palette';
 
-export interface ShaderSource {
+interface ShaderSource {
   readonly vertexShader: string;
   readonly fragmentShader: string;
 }

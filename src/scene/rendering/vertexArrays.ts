@@ -1,6 +1,6 @@
 import { BufferAttribute, BufferGeometry, Sphere } from 'three';
 
-export interface VertexArrays {
+interface VertexArrays {
   readonly positions: Float32Array;
   /** One `packColor` value a vertex. */
   readonly colors: Int32Array;

@@ -17,7 +17,7 @@ export interface EdgeStrip {
   readonly tiles?: { readonly lengthM: number; readonly rowCount: number };
 }
 
-export interface EdgeProfile {
+interface EdgeProfile {
   /** The pavement or verge, drawn under everything that stands on it. */
   readonly roadside: EdgeStrip;
   /** The curb or wall, which hides what is behind it. */

@@ -16,7 +16,7 @@ const MAX_CHORD_M = 1.2;
 const MIN_INTERSECTION_SINE = 0.05;
 
 /** A straight piece of a curb line. The road is on its left. */
-export interface EdgePiece {
+interface EdgePiece {
   readonly start: Pose;
   readonly lengthM: number;
   /** The change of heading from the previous piece. */

@@ -9,7 +9,7 @@ import { createMesh, LAYERS } from '../rendering/meshes';
 import { listSignalPoses } from './courseProps';
 import type { RoadMap } from './roadMap';
 
-export interface SignalLenses {
+interface SignalLenses {
   readonly meshes: readonly Mesh[];
   showPhases(runTimeSec: number): void;
 }

@@ -18,7 +18,7 @@ import { createSignalLenses } from './signalLenses';
 const BAND_DEPTH_M = 60;
 
 /** Everything on a course that does not move. */
-export interface World {
+interface World {
   readonly root: Group;
   showLightPhases(runTimeSec: number): void;
   /** Call before each view is drawn. */
