@@ -1,6 +1,16 @@
+import { createTestAttempt } from '../../../test/records';
+import type { Attempt } from '../../core/attempt/attempt';
+import type { Fault } from '../../core/attempt/diagnosis';
 import { findRecurringFault } from './recurringFault';
 
-const createAttempts = (...faults) => faults.map((fault) => ({ diagnosis: fault && { fault } }));
+function createAttempts(...faults: (Fault | null)[]): Attempt[] {
+  return faults.map((fault, index) =>
+    createTestAttempt({
+      id: String(index),
+      diagnosis: fault && { fault, correctionM: null, causeTimeSec: null, contact: null },
+    }),
+  );
+}
 
 test('counts the most frequent fault of the last five runs', () => {
   const attempts = createAttempts(
