@@ -3,6 +3,7 @@ import { MAX_FRAME_DELTA_SEC } from '../src/core/simulation/runLoop';
 import { getRunTimeSec } from '../src/core/simulation/simulationState';
 import { createBend, createReferencePath, createSegment } from '../src/courses/builder/route';
 import { loadCourse } from '../src/courses/catalog';
+import { getReferencePath } from '../src/guidance/demonstration';
 import { createPathFollower } from '../src/guidance/follower/pathFollower';
 import { loadCourseContext, type RunConditions } from '../src/state/courseContext';
 import { createRun, createRunResult, type RunResult } from '../src/state/run/run';
@@ -27,8 +28,7 @@ export function createSamplePath({
   turnInOffsetM = 0,
   speedFactor = 1,
 }: SampleRunOptions): DrivePath {
-  const { referencePath } = loadCourse(courseId, trafficSide);
-  if (referencePath === null) throw new RangeError(`Course "${courseId}" has no referencePath`);
+  const referencePath = getReferencePath(loadCourse(courseId, trafficSide));
   const firstTurnIndex = referencePath.segments.findIndex(
     (segment) => segment.steeringWheelAngleDeg !== 0,
   );

@@ -1,5 +1,6 @@
 import type { Pose } from '../../src/core/geometry/pose';
 import { summarizeRun, type RunSummary } from '../../src/core/scoring/runSummary';
+import { measureClearanceM } from '../../src/core/simulation/obstacleIndex';
 import {
   createInitialState,
   createSimulationContext,
@@ -22,16 +23,12 @@ export function runInputScript(script: InputScript): SimulationReport {
   const course = loadCourse(script.courseId, script.trafficSide);
   const context = createSimulationContext(course, script.difficulty);
   let state = createInitialState(context);
-  let minClearanceM = measureClearanceM(Infinity);
-
-  function measureClearanceM(rangeM: number): number {
-    return context.obstacleIndex.findProximity(state.vehicle.pose, rangeM)?.clearanceM ?? rangeM;
-  }
+  let minClearanceM = measureClearanceM(context.obstacleIndex, course.spawn, Infinity);
 
   function runTicks(driver: Driver, tickCount: number): void {
     for (let index = 0; index < tickCount && state.outcome === null; index += 1) {
       state = stepSimulation(context, state, driver(state));
-      minClearanceM = measureClearanceM(minClearanceM);
+      minClearanceM = measureClearanceM(context.obstacleIndex, state.vehicle.pose, minClearanceM);
     }
   }
 

@@ -4,9 +4,9 @@ import { TRAFFIC_SIDES } from '../core/course/course';
 import { courseSchema } from '../core/course/courseSchema';
 import { computeThrottleForSpeed } from '../core/vehicle/pedals';
 import { en } from '../i18n/en';
-import { COURSE_CATALOG, getCatalogEntry, loadCourse } from './catalog';
+import { COURSE_CATALOG, getCatalogEntry, loadCourse, SCORED_COURSES } from './catalog';
 
-const SCORED_CASES = COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive).flatMap(({ id }) =>
+const SCORED_CASES = SCORED_COURSES.flatMap(({ id }) =>
   TRAFFIC_SIDES.map((trafficSide) => ({ courseId: id, trafficSide })),
 );
 
@@ -40,14 +40,11 @@ test.each(SCORED_CASES)(
   },
 );
 
-test.each(COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive))(
-  '$id has text for each step of its reference path',
-  ({ id }) => {
-    const { segments } = loadCourse(id, 'right').referencePath;
+test.each(SCORED_COURSES)('$id has text for each step of its reference path', ({ id }) => {
+  const { segments } = loadCourse(id, 'right').referencePath;
 
-    expect(en.courses[id].steps).toHaveLength(segments.at(-1).stepIndex + 1);
-  },
-);
+  expect(en.courses[id].steps).toHaveLength(segments.at(-1).stepIndex + 1);
+});
 
 test('a drive at the pace of the demonstration meets a red light', () => {
   const steps = [

@@ -60,6 +60,9 @@ export const COURSE_CATALOG: readonly CatalogEntry[] = DEFINITIONS.map((definiti
   };
 });
 
+/** The courses that have a goal and earn stars. */
+export const SCORED_COURSES = COURSE_CATALOG.filter((course) => !course.freeDrive);
+
 const courseCache = new Map<string, CatalogCourse>();
 
 export function isCourseId(value: string): value is CourseId {

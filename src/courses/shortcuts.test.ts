@@ -3,11 +3,9 @@ import { advancePose, toWorldPoint } from '../core/geometry/pose';
 import { RAD_PER_DEG } from '../core/units';
 import { BODY_CENTER_FORWARD_M, BODY_WIDTH_M } from '../core/vehicle/dimensions';
 import { loadCourseContext } from '../state/courseContext';
-import { COURSE_CATALOG, loadCourse } from './catalog';
+import { loadCourse, SCORED_COURSES } from './catalog';
 
-const COURSES = COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive).map(({ id }) =>
-  loadCourse(id, 'right'),
-);
+const COURSES = SCORED_COURSES.map(({ id }) => loadCourse(id, 'right'));
 const listIds = (courses) => courses.map(({ id }) => id);
 
 /** Lets the car stand in the goal after a valid route, except for the given deviations. */

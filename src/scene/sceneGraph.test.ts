@@ -17,7 +17,7 @@ import { createRunLoop } from '../core/simulation/runLoop';
 import { createSimulationContext } from '../core/simulation/simulationState';
 import { BODY_CORNERS } from '../core/vehicle/dimensions';
 import type { VehicleState } from '../core/vehicle/vehicleState';
-import { COURSE_CATALOG, loadCourse } from '../courses/catalog';
+import { loadCourse, SCORED_COURSES } from '../courses/catalog';
 import { createDemonstrationDriver } from '../guidance/demonstration';
 import type { SceneRenderer } from './rendering/SceneRenderer';
 import { createSceneGraph, type SceneGraph, type SceneOptions } from './sceneGraph';
@@ -78,75 +78,72 @@ function renderFrame(graph: SceneGraph): number[] {
   return triangleCounts;
 }
 
-describe.each(COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive))(
-  'the demonstration of $id',
-  ({ id }) => {
-    const course = loadCourse(id, 'right');
-    const vehicles = listDemonstrationVehicles(course);
-    const landscapeGraph = createSceneGraph(course, LANDSCAPE.viewSize);
-    const portraitGraph = createSceneGraph(course, PORTRAIT.viewSize);
+describe.each(SCORED_COURSES)('the demonstration of $id', ({ id }) => {
+  const course = loadCourse(id, 'right');
+  const vehicles = listDemonstrationVehicles(course);
+  const landscapeGraph = createSceneGraph(course, LANDSCAPE.viewSize);
+  const portraitGraph = createSceneGraph(course, PORTRAIT.viewSize);
 
-    /** Plays the demonstration, and calls `checkFrame` in about `sampleCount` of its frames. */
-    function playDemonstration(
-      graph: SceneGraph,
-      options: SceneOptions,
-      sampleCount: number,
-      checkFrame: (vehicle: VehicleState) => void,
-    ) {
-      vehicles.forEach((vehicle, index) => {
-        graph.showFrame(createFrame({ vehicle }), options, FRAME_DURATION_SEC);
-        if (index % Math.ceil(vehicles.length / sampleCount) === 0) checkFrame(vehicle);
-      });
-    }
-
-    describe.each([
-      { orientation: 'landscape', layout: LANDSCAPE, graph: landscapeGraph },
-      { orientation: 'portrait', layout: PORTRAIT, graph: portraitGraph },
-    ])('in $orientation', ({ layout, graph }) => {
-      test.each(['chase', 'topDown'] as const)(
-        'keeps the car in the free area of the %s camera',
-        (cameraMode) => {
-          const options = createOptions({ cameraMode, freeArea: layout.freeArea });
-
-          playDemonstration(graph, options, 60, ({ pose }) => {
-            const outsidePoints = FRAMED_POINTS.filter(
-              (point) => !isInFreeArea(toVector(pose, point), graph.camera, layout),
-            );
-            expect(outsidePoints).toEqual([]);
-          });
-        },
-      );
+  /** Plays the demonstration, and calls `checkFrame` in about `sampleCount` of its frames. */
+  function playDemonstration(
+    graph: SceneGraph,
+    options: SceneOptions,
+    sampleCount: number,
+    checkFrame: (vehicle: VehicleState) => void,
+  ) {
+    vehicles.forEach((vehicle, index) => {
+      graph.showFrame(createFrame({ vehicle }), options, FRAME_DURATION_SEC);
+      if (index % Math.ceil(vehicles.length / sampleCount) === 0) checkFrame(vehicle);
     });
+  }
 
-    test('has no scenery between the lowest chase camera and the car', () => {
-      const { camera, scene } = landscapeGraph;
-      const [world] = scene.getObjectsByProperty('name', 'world');
-      playDemonstration(landscapeGraph, createOptions(), 12, ({ pose }) => {
-        renderFrame(landscapeGraph);
-        expect(isPointHidden(toVector(pose, { forwardM: 1, leftM: 0 }, 1.4), camera, world)).toBe(
-          false,
-        );
-      });
-    });
+  describe.each([
+    { orientation: 'landscape', layout: LANDSCAPE, graph: landscapeGraph },
+    { orientation: 'portrait', layout: PORTRAIT, graph: portraitGraph },
+  ])('in $orientation', ({ layout, graph }) => {
+    test.each(['chase', 'topDown'] as const)(
+      'keeps the car in the free area of the %s camera',
+      (cameraMode) => {
+        const options = createOptions({ cameraMode, freeArea: layout.freeArea });
 
-    test.each([
-      { cameraMode: 'cockpit', maxCallCount: 55, maxTriangleCount: 120_000 },
-      { cameraMode: 'chase', maxCallCount: 30, maxTriangleCount: 80_000 },
-    ] as const)(
-      'stays within the frame budget of the $cameraMode camera',
-      ({ cameraMode, maxCallCount, maxTriangleCount }) => {
-        playDemonstration(landscapeGraph, createOptions({ cameraMode }), 40, () => {
-          const triangleCounts = renderFrame(landscapeGraph);
-
-          expect(triangleCounts.length).toBeLessThanOrEqual(maxCallCount);
-          expect(triangleCounts.reduce((sum, count) => sum + count)).toBeLessThanOrEqual(
-            maxTriangleCount,
+        playDemonstration(graph, options, 60, ({ pose }) => {
+          const outsidePoints = FRAMED_POINTS.filter(
+            (point) => !isInFreeArea(toVector(pose, point), graph.camera, layout),
           );
+          expect(outsidePoints).toEqual([]);
         });
       },
     );
-  },
-);
+  });
+
+  test('has no scenery between the lowest chase camera and the car', () => {
+    const { camera, scene } = landscapeGraph;
+    const [world] = scene.getObjectsByProperty('name', 'world');
+    playDemonstration(landscapeGraph, createOptions(), 12, ({ pose }) => {
+      renderFrame(landscapeGraph);
+      expect(isPointHidden(toVector(pose, { forwardM: 1, leftM: 0 }, 1.4), camera, world)).toBe(
+        false,
+      );
+    });
+  });
+
+  test.each([
+    { cameraMode: 'cockpit', maxCallCount: 55, maxTriangleCount: 120_000 },
+    { cameraMode: 'chase', maxCallCount: 30, maxTriangleCount: 80_000 },
+  ] as const)(
+    'stays within the frame budget of the $cameraMode camera',
+    ({ cameraMode, maxCallCount, maxTriangleCount }) => {
+      playDemonstration(landscapeGraph, createOptions({ cameraMode }), 40, () => {
+        const triangleCounts = renderFrame(landscapeGraph);
+
+        expect(triangleCounts.length).toBeLessThanOrEqual(maxCallCount);
+        expect(triangleCounts.reduce((sum, count) => sum + count)).toBeLessThanOrEqual(
+          maxTriangleCount,
+        );
+      });
+    },
+  );
+});
 
 describe('a scene graph', () => {
   const course = loadCourse('parallel-parking', 'right');

@@ -11,15 +11,13 @@ import {
   type SimulationState,
 } from '../../src/core/simulation/simulationState';
 import type { Driver } from '../../src/core/simulation/stepSimulation';
-import { COURSE_CATALOG, loadCourse } from '../../src/courses/catalog';
+import { loadCourse, SCORED_COURSES } from '../../src/courses/catalog';
 import { createPathFollower } from '../../src/guidance/follower/pathFollower';
 
 /** Longer than any wait at a light. */
 const STANDSTILL_TIMEOUT_SEC = 15;
 
-export const GOAL_COURSE_IDS = COURSE_CATALOG.filter(({ freeDrive }) => !freeDrive).map(
-  ({ id }) => id,
-);
+export const GOAL_COURSE_IDS = SCORED_COURSES.map(({ id }) => id);
 
 export interface Run {
   readonly finalState: SimulationState;

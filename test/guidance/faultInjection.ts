@@ -1,5 +1,5 @@
 import type { Fault } from '../../src/core/attempt/diagnosis';
-import { toWorldPoint } from '../../src/core/geometry/pose';
+import { offsetPose } from '../../src/core/geometry/pose';
 import {
   positionSegments,
   type PathSegment,
@@ -167,7 +167,7 @@ function applyErrors(
   const { start } = approach[0];
   const leftM = errors.insideM * Math.sign(turn.curvaturePerM);
   return positionSegments({
-    start: { ...toWorldPoint(start, { forwardM: 0, leftM }), heading: start.heading },
+    start: offsetPose(start, 0, leftM),
     segments: [
       ...approach.slice(0, -1),
       ...delayTurn(approach[approach.length - 1], turn, errors.lateM),

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore, type StoreApi } from 'zustand';
 
 import { clamp } from '../../core/geometry/scalar';
-import type { ScreenRect } from '../../scene/sceneProps';
+import { MAX_LOOK_YAW_RAD, type ScreenRect } from '../../scene/sceneProps';
 import { createAdjustableProps } from '../../ui/accessibility';
 import { hudStyles } from '../../ui/hudStyles';
 import { Icon } from '../../ui/Icon';
@@ -14,8 +14,6 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/theme';
 
-/** Far enough to look over the shoulder. */
-const MAX_LOOK_YAW_RAD = 2.6;
 const YAW_RAD_PER_POINT = 0.011;
 const ACCESSIBILITY_STEP_RAD = Math.PI / 4;
 

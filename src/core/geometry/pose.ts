@@ -18,6 +18,11 @@ export function toWorldPoint(origin: Pose, { forwardM, leftM }: LocalPoint): Poi
   return { x: origin.x + forwardM * cos - leftM * sin, z: origin.z - forwardM * sin - leftM * cos };
 }
 
+/** Returns `pose` moved in its own frame, with the same heading. */
+export function offsetPose(pose: Pose, forwardM: number, leftM: number): Pose {
+  return { ...toWorldPoint(pose, { forwardM, leftM }), heading: pose.heading };
+}
+
 export function toLocalPoint(origin: Pose, point: Point): LocalPoint {
   const cos = Math.cos(origin.heading);
   const sin = Math.sin(origin.heading);

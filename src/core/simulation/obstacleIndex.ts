@@ -1,13 +1,10 @@
-import Flatbush from 'flatbush';
-
 import type { Course, ObstacleKind } from '../course/course';
 import { listBoxCorners } from '../geometry/box';
 import { listEdges, type Segment } from '../geometry/point';
 import type { Pose } from '../geometry/pose';
+import { createSegmentIndex } from '../geometry/segmentIndex';
 import { findNearestSegment, type NearestSegment } from '../vehicle/clearance';
 import { BODY_CENTER_FORWARD_M, BODY_LENGTH_M, BODY_WIDTH_M } from '../vehicle/dimensions';
-
-const INDEX_NODE_SIZE = 6;
 
 export interface ObstacleEdge extends Segment {
   readonly kind: ObstacleKind;
@@ -36,16 +33,7 @@ export function listObstacleEdges(course: Course): ObstacleEdge[] {
 }
 
 export function createObstacleIndex(edges: readonly ObstacleEdge[]): ObstacleIndex {
-  const tree = new Flatbush(edges.length, INDEX_NODE_SIZE);
-  for (const { start, end } of edges) {
-    tree.add(
-      Math.min(start.x, end.x),
-      Math.min(start.z, end.z),
-      Math.max(start.x, end.x),
-      Math.max(start.z, end.z),
-    );
-  }
-  tree.finish();
+  const tree = createSegmentIndex(edges);
 
   return {
     findProximity(pose, rangeM) {
@@ -61,4 +49,13 @@ export function createObstacleIndex(edges: readonly ObstacleEdge[]): ObstacleInd
       return findNearestSegment(pose, candidates, rangeM);
     },
   };
+}
+
+/** Returns the clearance at `pose`, or `rangeM` if that is less. */
+export function measureClearanceM(
+  obstacleIndex: ObstacleIndex,
+  pose: Pose,
+  rangeM: number,
+): number {
+  return obstacleIndex.findProximity(pose, rangeM)?.clearanceM ?? rangeM;
 }

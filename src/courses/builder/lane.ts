@@ -7,9 +7,11 @@ import {
   type Corner,
 } from '../../core/geometry/polyline';
 import { advancePose, toWorldPoint, type Pose } from '../../core/geometry/pose';
+import type { DrivePath } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
 import { createDashedLine, createSolidLine, type Marking } from './markings';
 import { createRoad } from './road';
+import { createBendCheckpoints } from './route';
 
 const JUNCTION_RADIUS_M = 4;
 const EDGE_LINE_INSET_M = 0.22;
@@ -59,8 +61,11 @@ export function createEdgeLines({ centerLine, widthM }: Lane): Marking[] {
   );
 }
 
-/** Returns the road and markings of `lane` with a cross road at each end. */
-export function createLaneRoad(lane: Lane): Pick<CourseLayout, 'road' | 'markings'> {
+/** Returns `lane` with a cross road at each end, and a checkpoint after each bend of the path. */
+export function createLaneLayout(
+  lane: Lane,
+  referencePath: DrivePath,
+): Pick<CourseLayout, 'road' | 'markings' | 'spawn' | 'checkpoints' | 'referencePath'> {
   const exitRoad = createCrossRoad(lane.centerLine);
   const entryRoad = createCrossRoad([...lane.centerLine].reverse());
   return {
@@ -71,6 +76,9 @@ export function createLaneRoad(lane: Lane): Pick<CourseLayout, 'road' | 'marking
       ...entryRoad.corners,
     ]),
     markings: [...createEdgeLines(lane), ...exitRoad.markings, ...entryRoad.markings],
+    spawn: referencePath.start,
+    checkpoints: createBendCheckpoints(referencePath, lane.widthM),
+    referencePath,
   };
 }
 

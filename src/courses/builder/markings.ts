@@ -2,7 +2,7 @@ import type { LightCycle } from '../../core/course/course';
 import { listBoxCorners } from '../../core/geometry/box';
 import { measureDistanceM, type Point } from '../../core/geometry/point';
 import { measureHeading, offsetPolyline } from '../../core/geometry/polyline';
-import { toWorldPoint, type LocalPoint, type Pose } from '../../core/geometry/pose';
+import { offsetPose, type LocalPoint, type Pose } from '../../core/geometry/pose';
 
 const LINE_WIDTH_M = 0.11;
 const DASH_LENGTH_M = 2;
@@ -45,14 +45,13 @@ export function createCrossing(center: Pose, roadWidthM: number): Marking[] {
 
 /** Returns the stop line across the approach lane of `light`, and the crossing beyond it. */
 export function createJunctionMarkings({ stopLine, roadWidthM }: LightCycle): Marking[] {
-  const crossingCenter = { ...stopLine, ...toWorldPoint(stopLine, { forwardM: 2.4, leftM: 0 }) };
   return [
     createRectangle(
       stopLine,
       { forwardM: -0.2, leftM: -roadWidthM / 4 },
       { l: 0.4, w: roadWidthM / 2 - 0.2 },
     ),
-    ...createCrossing(crossingCenter, roadWidthM),
+    ...createCrossing(offsetPose(stopLine, 2.4, 0), roadWidthM),
   ];
 }
 
@@ -61,5 +60,5 @@ function createRectangle(
   center: LocalPoint,
   size: { l: number; w: number },
 ): Marking {
-  return listBoxCorners({ ...toWorldPoint(origin, center), heading: origin.heading, ...size });
+  return listBoxCorners({ ...offsetPose(origin, center.forwardM, center.leftM), ...size });
 }

@@ -1,5 +1,5 @@
 import type { Checkpoint, Goal } from '../../core/course/course';
-import { toWorldPoint, type Pose } from '../../core/geometry/pose';
+import { offsetPose, type Pose } from '../../core/geometry/pose';
 import { positionSegments, type DrivePath, type PathSegment } from '../../core/path/drivePath';
 import { RAD_PER_DEG } from '../../core/units';
 import { BODY_CENTER_FORWARD_M } from '../../core/vehicle/dimensions';
@@ -41,6 +41,12 @@ export function createBendCheckpoints(path: DrivePath, laneWidthM: number): Chec
 /** Returns a goal around the car at the end of `path`, centered `leftOffsetM` to its left. */
 export function createStopGoal(path: DrivePath, widthM: number, leftOffsetM = 0): Goal {
   const { end } = positionSegments(path)[path.segments.length - 1];
-  const center = toWorldPoint(end, { forwardM: BODY_CENTER_FORWARD_M, leftM: leftOffsetM });
-  return { ...center, heading: end.heading, w: widthM, l: 7, toleranceDeg: 15, kind: 'stop' };
+
+  return {
+    ...offsetPose(end, BODY_CENTER_FORWARD_M, leftOffsetM),
+    w: widthM,
+    l: 7,
+    toleranceDeg: 15,
+    kind: 'stop',
+  };
 }

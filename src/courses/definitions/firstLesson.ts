@@ -1,12 +1,6 @@
 import { createPose } from '../builder/coordinates';
-import { createLaneRoad, traceCenterLine } from '../builder/lane';
-import {
-  createBend,
-  createBendCheckpoints,
-  createReferencePath,
-  createSegment,
-  createStopGoal,
-} from '../builder/route';
+import { createLaneLayout, traceCenterLine } from '../builder/lane';
+import { createBend, createReferencePath, createSegment, createStopGoal } from '../builder/route';
 import { createOutline, type CourseDefinition } from '../courseDefinition';
 
 export const firstLesson: CourseDefinition<'first-lesson'> = {
@@ -37,11 +31,8 @@ export const firstLesson: CourseDefinition<'first-lesson'> = {
     ]);
     return {
       surroundings: 'schoolGround',
-      ...createLaneRoad({ centerLine, widthM }),
-      spawn: referencePath.start,
-      checkpoints: createBendCheckpoints(referencePath, widthM),
+      ...createLaneLayout({ centerLine, widthM }, referencePath),
       goal: createStopGoal(referencePath, 4.2),
-      referencePath,
     };
   },
 };

@@ -1,12 +1,6 @@
 import { createPose } from '../builder/coordinates';
-import { createLaneRoad } from '../builder/lane';
-import {
-  createBend,
-  createBendCheckpoints,
-  createReferencePath,
-  createSegment,
-  createStopGoal,
-} from '../builder/route';
+import { createLaneLayout } from '../builder/lane';
+import { createBend, createReferencePath, createSegment, createStopGoal } from '../builder/route';
 import { createOutline, type CourseDefinition } from '../courseDefinition';
 import { createNarrowLane } from '../manoeuvres/narrowLane';
 
@@ -32,12 +26,9 @@ export const narrowRoad: CourseDefinition<'narrow-road'> = {
     ]);
     return {
       surroundings: 'walledLane',
-      ...createLaneRoad(lane),
+      ...createLaneLayout(lane, referencePath),
       roadSigns: [{ kind: 'narrowRoad', ...createPose(8, -2.1) }],
-      spawn: referencePath.start,
-      checkpoints: createBendCheckpoints(referencePath, lane.widthM),
       goal: createStopGoal(referencePath, 2.7),
-      referencePath,
     };
   },
 };

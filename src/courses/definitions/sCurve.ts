@@ -1,11 +1,6 @@
 import { createPose } from '../builder/coordinates';
-import { createLaneRoad } from '../builder/lane';
-import {
-  createBendCheckpoints,
-  createReferencePath,
-  createSegment,
-  createStopGoal,
-} from '../builder/route';
+import { createLaneLayout } from '../builder/lane';
+import { createReferencePath, createSegment, createStopGoal } from '../builder/route';
 import { createOutline, type CourseDefinition } from '../courseDefinition';
 import { createSCurveLane, S_CURVE_OFFSET_M, S_CURVE_STEPS } from '../manoeuvres/sCurve';
 
@@ -33,11 +28,8 @@ export const sCurve: CourseDefinition<'s-curve'> = {
     ]);
     return {
       surroundings: 'schoolGround',
-      ...createLaneRoad(lane),
-      spawn: referencePath.start,
-      checkpoints: createBendCheckpoints(referencePath, lane.widthM),
+      ...createLaneLayout(lane, referencePath),
       goal: createStopGoal(referencePath, 3.3, S_CURVE_OFFSET_M),
-      referencePath,
     };
   },
 };

@@ -1,11 +1,6 @@
 import { createPose } from '../builder/coordinates';
-import { createLaneRoad } from '../builder/lane';
-import {
-  createBendCheckpoints,
-  createReferencePath,
-  createSegment,
-  createStopGoal,
-} from '../builder/route';
+import { createLaneLayout } from '../builder/lane';
+import { createReferencePath, createSegment, createStopGoal } from '../builder/route';
 import { createOutline, type CourseDefinition } from '../courseDefinition';
 import {
   createCrankLane,
@@ -41,12 +36,9 @@ export const tightCorner: CourseDefinition<'tight-corner'> = {
     ]);
     return {
       surroundings: 'schoolGround',
-      ...createLaneRoad(lane),
+      ...createLaneLayout(lane, referencePath),
       obstacles: createCrankPoles(lane),
-      spawn: referencePath.start,
-      checkpoints: createBendCheckpoints(referencePath, lane.widthM),
       goal: createStopGoal(referencePath, 3.6, 0.41),
-      referencePath,
     };
   },
 };

@@ -1,11 +1,6 @@
 import { createPose } from '../builder/coordinates';
-import { createLaneRoad } from '../builder/lane';
-import {
-  createBendCheckpoints,
-  createReferencePath,
-  createSegment,
-  createStopGoal,
-} from '../builder/route';
+import { createLaneLayout } from '../builder/lane';
+import { createReferencePath, createSegment, createStopGoal } from '../builder/route';
 import { createOutline, type CourseDefinition } from '../courseDefinition';
 import { createCrankLane } from '../manoeuvres/crank';
 
@@ -32,11 +27,8 @@ export const wideTightCorner: CourseDefinition<'wide-tight-corner'> = {
     ]);
     return {
       surroundings: 'schoolGround',
-      ...createLaneRoad(lane),
-      spawn: referencePath.start,
-      checkpoints: createBendCheckpoints(referencePath, lane.widthM),
+      ...createLaneLayout(lane, referencePath),
       goal: createStopGoal(referencePath, 4.3, 0.52),
-      referencePath,
     };
   },
 };

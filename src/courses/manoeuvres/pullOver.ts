@@ -1,5 +1,5 @@
 import type { Goal } from '../../core/course/course';
-import { toWorldPoint, type Pose } from '../../core/geometry/pose';
+import { offsetPose, type Pose } from '../../core/geometry/pose';
 import { BODY_WIDTH_M } from '../../core/vehicle/dimensions';
 import { createSegment, type Step } from '../builder/route';
 
@@ -15,6 +15,12 @@ export const PULL_OVER_STEPS: readonly Step[] = [
 /** Returns a goal along the right curb. `curbPose` is on the curb line, at the goal's middle. */
 export function createPullOverGoal(curbPose: Pose): Goal {
   const widthM = BODY_WIDTH_M + MAX_CURB_GAP_M;
-  const center = toWorldPoint(curbPose, { forwardM: 0, leftM: widthM / 2 });
-  return { ...center, heading: curbPose.heading, w: widthM, l: 9, toleranceDeg: 10, kind: 'park' };
+
+  return {
+    ...offsetPose(curbPose, 0, widthM / 2),
+    w: widthM,
+    l: 9,
+    toleranceDeg: 10,
+    kind: 'park',
+  };
 }

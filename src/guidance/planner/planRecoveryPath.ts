@@ -3,6 +3,7 @@ import type { Pose } from '../../core/geometry/pose';
 import { clamp } from '../../core/geometry/scalar';
 import { positionSegments, type DrivePath } from '../../core/path/drivePath';
 import { findGoalViolation } from '../../core/simulation/goal';
+import { measureClearanceM } from '../../core/simulation/obstacleIndex';
 import type { SimulationContext, SimulationState } from '../../core/simulation/simulationState';
 import { computeCurvaturePerM } from '../../core/vehicle/steering';
 import { createRoute } from '../route';
@@ -50,8 +51,7 @@ export function* planRecoveryPath(
   const solution = yield* searchPath({
     space: {
       computeCurvaturePerM,
-      measureClearanceM: (pose, rangeM) =>
-        obstacleIndex.findProximity(pose, rangeM)?.clearanceM ?? rangeM,
+      measureClearanceM: (pose, rangeM) => measureClearanceM(obstacleIndex, pose, rangeM),
     },
     start,
     targets,

@@ -1,7 +1,6 @@
-import type { Pose } from '../../core/geometry/pose';
+import { offsetPose, type Pose } from '../../core/geometry/pose';
 import type { PropName } from '../models/props';
 import { PAVEMENT_SETBACK_M } from '../world/edgeProfiles';
-import { offsetPose } from './offsetPose';
 import type { SitePlan } from './SitePlan';
 import { addBorder, addPlant, TREE_NAMES } from './vegetation';
 

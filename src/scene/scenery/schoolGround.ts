@@ -1,7 +1,6 @@
 import { measureDistanceM } from '../../core/geometry/point';
-import { advancePose, type Pose } from '../../core/geometry/pose';
+import { advancePose, offsetPose, type Pose } from '../../core/geometry/pose';
 import { sampleRoadEdge } from '../world/roadEdge';
-import { offsetPose } from './offsetPose';
 import type { SitePlan } from './SitePlan';
 import {
   addPlant,

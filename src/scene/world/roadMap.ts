@@ -1,10 +1,8 @@
-import Flatbush from 'flatbush';
-
 import { measureSegmentDistanceM, type Point, type Segment } from '../../core/geometry/point';
+import { createSegmentIndex } from '../../core/geometry/segmentIndex';
 
 /** Nothing tall and wide stands this close to the road, and the chase camera stays within it. */
 export const CLEAR_ZONE_M = 3.5;
-const INDEX_NODE_SIZE = 6;
 
 export interface RoadMap {
   containsPoint(point: Point): boolean;
@@ -13,16 +11,7 @@ export interface RoadMap {
 }
 
 export function createRoadMap(curbs: readonly Segment[]): RoadMap {
-  const tree = new Flatbush(curbs.length, INDEX_NODE_SIZE);
-  for (const { start, end } of curbs) {
-    tree.add(
-      Math.min(start.x, end.x),
-      Math.min(start.z, end.z),
-      Math.max(start.x, end.x),
-      Math.max(start.z, end.z),
-    );
-  }
-  tree.finish();
+  const tree = createSegmentIndex(curbs);
 
   /** Applies the even-odd rule to a ray toward +x. */
   function containsPoint({ x, z }: Point): boolean {

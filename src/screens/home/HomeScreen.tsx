@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useDifficultyChoice } from '../../components/useDifficultyChoice';
 import type { Difficulty } from '../../core/course/difficulty';
 import { MAX_STARS } from '../../core/scoring/score';
-import { COURSE_CATALOG } from '../../courses/catalog';
+import { COURSE_CATALOG, SCORED_COURSES } from '../../courses/catalog';
 import { getBestStars, type Progress } from '../../guidance/progress/progress';
 import { useProgress } from '../../state/useAttempts';
 import { isCourseLocked, useOwnsMasterPack } from '../../state/usePurchases';
@@ -79,12 +79,12 @@ function StarTotal({
 }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const courses = COURSE_CATALOG.filter((course) => !course.freeDrive);
-  const stars = courses.reduce(
+
+  const stars = SCORED_COURSES.reduce(
     (sum, { id }) => sum + getBestStars(progress, { courseId: id, difficulty }),
     0,
   );
-  const total = courses.length * MAX_STARS;
+  const total = SCORED_COURSES.length * MAX_STARS;
   return (
     <Card
       accessible
