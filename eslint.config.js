@@ -80,5 +80,4 @@ module.exports = defineConfig([
     },
   },
   { files: ['index.ts', 'src/**'], ignores: ['**/*.test.*'], rules: phoneRules },
-  { files: ['src/scene/**'], rules: { 'react/no-unknown-property': 'off' } },
 ]);

@@ -44,7 +44,7 @@ export function createCurbAhead(gapM: number): Segment {
   return { start: { x, z: -50 }, end: { x, z: 50 } };
 }
 
-export type InputStep = Partial<ControlInput> & { durationSec: number };
+type InputStep = Partial<ControlInput> & { durationSec: number };
 
 /** An input that a step leaves out is released; the gear stays as it is. */
 export function runSteps(

@@ -4,7 +4,7 @@ import { test as appTest } from '../support/fixtures';
 import { setRasterizing } from '../support/rasterizing';
 import { SCREENSHOT_DIRECTORY } from './contactSheets';
 
-/** Long enough for every entrance animation and camera move to end. */
+/** Long enough for every entrance animation and recorder move to end. */
 const SETTLE_MS = 1400;
 
 function getSafeAreaInsets({ width, height }: Size) {
@@ -12,15 +12,15 @@ function getSafeAreaInsets({ width, height }: Size) {
   return width === 390 ? { top: 47, bottom: 34 } : { top: 20 };
 }
 
-interface Camera {
+interface ScreenshotRecorder {
   /** For a page whose clock runs. */
   captureScreen(name: string): Promise<void>;
   /** For a page whose clock is paused and whose draw calls are stubbed. It lets one frame pass. */
   captureFrame(name: string, advanceOneFrame?: () => Promise<void>): Promise<void>;
 }
 
-export const test = appTest.extend<{ camera: Camera }>({
-  async camera({ page, viewport }, provideFixture, { project }) {
+export const test = appTest.extend<{ recorder: ScreenshotRecorder }>({
+  async recorder({ page, viewport }, provideFixture, { project }) {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: getSafeAreaInsets(viewport),

@@ -3,89 +3,89 @@ import { STORE_TIMEOUT_MS } from '../../src/services/purchaseService';
 import { dragHorizontally } from '../support/touchscreen';
 import { test } from './fixtures';
 
-test('first launch @screens', async ({ page, app, camera }) => {
+test('first launch @screens', async ({ page, app, recorder }) => {
   const { t } = app;
   await app.launch('fresh');
   await app.getButton(t('disclaimer.accept')).waitFor();
-  await camera.captureScreen('01-disclaimer');
+  await recorder.captureScreen('01-disclaimer');
   await app.tapButton(t('disclaimer.accept'));
-  await camera.captureScreen('02-home');
+  await recorder.captureScreen('02-home');
   await app.getTile('parallel-parking').tap();
-  await camera.captureScreen('09-unlock');
+  await recorder.captureScreen('09-unlock');
   await app.tapButton(t('common.close'));
   await app.openTab('Records');
-  await camera.captureScreen('07-records-empty');
+  await recorder.captureScreen('07-records-empty');
   await app.openTab('Settings');
-  await camera.captureScreen('08-settings');
+  await recorder.captureScreen('08-settings');
   await page.getByText(t('settings.privacy')).scrollIntoViewIfNeeded();
-  await camera.captureScreen('08-settings-end');
+  await recorder.captureScreen('08-settings-end');
 });
 
-test('history @screens', async ({ app, camera }) => {
+test('history @screens', async ({ app, recorder }) => {
   await app.launch('history');
   await app.getTile('driving-school').scrollIntoViewIfNeeded();
-  await camera.captureScreen('02-home-scrolled');
+  await recorder.captureScreen('02-home-scrolled');
   await app.getTile('parallel-parking').tap();
-  await camera.captureScreen('03-brief');
+  await recorder.captureScreen('03-brief');
   await app.tapButton(app.t('common.back'));
   await app.openTab('Records');
-  await camera.captureScreen('07-records');
+  await recorder.captureScreen('07-records');
 });
 
-test('dialogs', async ({ page, app, camera }) => {
+test('dialogs', async ({ page, app, recorder }) => {
   await app.launch('history');
   await app.getTile('s-curve').waitFor();
-  await camera.captureScreen('02-home-progress');
+  await recorder.captureScreen('02-home-progress');
   await app.openTab('Records');
   await app.getButton('Clear all for this course').scrollIntoViewIfNeeded();
   await dragHorizontally(app.touchscreen, page.getByTestId('attempt-row').nth(2), -120);
-  await camera.captureScreen('07-records-swiped');
+  await recorder.captureScreen('07-records-swiped');
   await app.tapButton('Clear all for this course');
-  await camera.captureScreen('07-records-clear');
+  await recorder.captureScreen('07-records-clear');
   await app.tapButton('Cancel');
   await app.tapButton('Course: S-Curve');
-  await camera.captureScreen('07-records-filter');
+  await recorder.captureScreen('07-records-filter');
   await page.getByRole('radio', { name: 'Pulling Over' }).tap();
-  await camera.captureScreen('07-records-filter-empty');
+  await recorder.captureScreen('07-records-filter-empty');
   await app.openTab('Settings');
   await app.tapButton('Language: Automatic');
-  await camera.captureScreen('08-settings-language');
+  await recorder.captureScreen('08-settings-language');
 });
 
 for (const store of ['online', 'offline', 'slow', 'pending', 'error'] as const) {
-  test(`purchase while the store is ${store}`, async ({ page, app, camera }) => {
+  test(`purchase while the store is ${store}`, async ({ page, app, recorder }) => {
     await app.launch('accepted', { path: '/course/u-turn-1', store });
     await app.tapButton('Unlock');
-    await camera.captureScreen(`09-unlock-${store}`);
+    await recorder.captureScreen(`09-unlock-${store}`);
     if (store !== 'slow') return;
     await page.clock.fastForward(STORE_TIMEOUT_MS);
-    await camera.captureScreen('09-unlock-timeout');
+    await recorder.captureScreen('09-unlock-timeout');
   });
 }
 
-test('nothing to restore', async ({ app, camera }) => {
+test('nothing to restore', async ({ app, recorder }) => {
   await app.launch('accepted', { path: '/settings' });
   await app.tapButton('Restore purchase');
-  await camera.captureScreen('08-settings-nothing-to-restore');
+  await recorder.captureScreen('08-settings-nothing-to-restore');
 });
 
-test('errors', async ({ page, app, camera }) => {
+test('errors', async ({ page, app, recorder }) => {
   await app.launch('accepted', { path: '/course/motorway' });
   await app.getButton('Back to courses').waitFor();
-  await camera.captureScreen('10-not-found');
+  await recorder.captureScreen('10-not-found');
   await app.launch('newer-database');
   await app.getButton('Retry').waitFor();
-  await camera.captureScreen('10-newer-database');
+  await recorder.captureScreen('10-newer-database');
   await app.launch('damaged-replays', { path: '/records' });
   await page.getByTestId('attempt-row').first().tap();
-  await camera.captureScreen('10-damaged-replay');
+  await recorder.captureScreen('10-damaged-replay');
 });
 
-test('every brief @courses', async ({ app, camera }) => {
+test('every brief @courses', async ({ app, recorder }) => {
   await app.launch('owned');
   for (const { id, order } of COURSE_CATALOG) {
     await app.getTile(id).tap();
-    await camera.captureScreen(`11-brief-${String(order).padStart(2, '0')}`);
+    await recorder.captureScreen(`11-brief-${String(order).padStart(2, '0')}`);
     await app.tapButton('Back');
   }
 });

@@ -12,7 +12,7 @@ import { loadCourse } from '../../src/courses/catalog';
 import { createDemonstrationDriver } from '../../src/guidance/demonstration';
 import type { InputScript } from './inputScript';
 
-export interface SimulationReport extends RunSummary {
+interface SimulationReport extends RunSummary {
   readonly speedKmh: number;
   readonly spawnPose: Pose;
   readonly finalPose: Pose;

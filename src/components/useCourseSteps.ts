@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CatalogCourse } from '../courses/catalog';
 
-export interface StepText {
+interface StepText {
   readonly instruction: string;
   readonly referencePoint: string;
 }

@@ -10,7 +10,7 @@ export type SignDetail =
       readonly z: number;
     };
 
-export interface SignDesign {
+interface SignDesign {
   readonly color: 'green' | 'yellow' | 'blue';
   readonly details: readonly SignDetail[];
 }
@@ -18,7 +18,7 @@ export interface SignDesign {
 type OptionalLayoutKey = 'obstacles' | 'roadSigns' | 'lights' | 'checkpoints';
 
 /** A layout whose empty lists may be left out. */
-export type LayoutDefinition = Omit<CourseLayout, OptionalLayoutKey> &
+type LayoutDefinition = Omit<CourseLayout, OptionalLayoutKey> &
   Partial<Pick<CourseLayout, OptionalLayoutKey>>;
 
 /** The content of a course file, for right-hand traffic. */

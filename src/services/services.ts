@@ -4,7 +4,7 @@ import type { SqlDatabase } from './sqlDatabase';
 
 export type HapticPulse = 'curbHit' | 'harshBrake' | 'gearChange' | 'refusal';
 
-export interface HapticsService {
+interface HapticsService {
   triggerPulse(pulse: HapticPulse): void;
 }
 

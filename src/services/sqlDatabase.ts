@@ -1,5 +1,5 @@
 export type SqlValue = string | number | Uint8Array | null;
-export type SqlRow = Readonly<Record<string, SqlValue>>;
+type SqlRow = Readonly<Record<string, SqlValue>>;
 
 /** One SQLite connection. The caller runs one statement at a time. */
 export interface SqlDatabase {

@@ -109,15 +109,18 @@ test('a failed attempt is never the best result', async () => {
 });
 
 describe('mastery', () => {
-  const UNAIDED = { difficulty: 'hard', isCockpitOnly: true };
-  const FAILED = { ...UNAIDED, ...FAILED_RUN };
+  const HARD_COCKPIT_RUN = { difficulty: 'hard', isCockpitOnly: true };
+  const FAILED = { ...HARD_COCKPIT_RUN, ...FAILED_RUN };
 
   test.each([
-    ['three unaided runs in a row', [UNAIDED, UNAIDED, UNAIDED]],
-    ['three unaided runs and a later failure', [UNAIDED, UNAIDED, UNAIDED, FAILED]],
+    ['three cockpit runs on Hard in a row', [HARD_COCKPIT_RUN, HARD_COCKPIT_RUN, HARD_COCKPIT_RUN]],
     [
-      'three unaided runs around a restart',
-      [UNAIDED, { ...FAILED, status: 'abandoned' }, UNAIDED, UNAIDED],
+      'three cockpit runs on Hard and a later failure',
+      [HARD_COCKPIT_RUN, HARD_COCKPIT_RUN, HARD_COCKPIT_RUN, FAILED],
+    ],
+    [
+      'three cockpit runs on Hard around a restart',
+      [HARD_COCKPIT_RUN, { ...FAILED, status: 'abandoned' }, HARD_COCKPIT_RUN, HARD_COCKPIT_RUN],
     ],
   ])('is reached by %s', async (_, overridesList) => {
     const { progress } = await saveAttempts(overridesList);
@@ -127,9 +130,14 @@ describe('mastery', () => {
 
   test.each([
     ['a failure', FAILED],
-    ['an outside camera', { ...UNAIDED, isCockpitOnly: false }],
+    ['an outside camera', { ...HARD_COCKPIT_RUN, isCockpitOnly: false }],
   ])('is not reached when %s interrupts the runs', async (_, interruption) => {
-    const { progress } = await saveAttempts([UNAIDED, UNAIDED, interruption, UNAIDED]);
+    const { progress } = await saveAttempts([
+      HARD_COCKPIT_RUN,
+      HARD_COCKPIT_RUN,
+      interruption,
+      HARD_COCKPIT_RUN,
+    ]);
 
     expect(await progress.listMasteredCourseIds()).toEqual([]);
   });

@@ -3,10 +3,7 @@ import pLimit from 'p-limit';
 import type { SqlDatabase, SqlValue } from '../services/sqlDatabase';
 
 /** Runs one statement. `Row` states the columns that `sql` selects. */
-export type RunQuery = <Row = never>(
-  sql: string,
-  parameters?: readonly SqlValue[],
-) => Promise<Row[]>;
+type RunQuery = <Row = never>(sql: string, parameters?: readonly SqlValue[]) => Promise<Row[]>;
 
 export interface Database {
   readonly runQuery: RunQuery;

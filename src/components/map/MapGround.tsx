@@ -28,7 +28,7 @@ export function MapGround({
   const hasPavement = surroundings === 'street' || surroundings === 'carPark';
   return (
     <G strokeLinejoin="round">
-      {placeTrees(course, viewport).map((tree) => (
+      {listTrees(course, viewport).map((tree) => (
         <TreeShape key={tree.variant} {...tree} />
       ))}
       <Path
@@ -76,7 +76,7 @@ export function MapGround({
 }
 
 /** A tree in the middle of a wide road passes this filter, and the road is drawn over it. */
-function placeTrees({ curbs }: Course, viewport: MapViewport): Tree[] {
+function listTrees({ curbs }: Course, viewport: MapViewport): Tree[] {
   return Array.from({ length: TREE_CANDIDATE_COUNT }, (_, index) => ({
     x: viewport.minX + ((0.5 + index * SEQUENCE_INCREMENT.x) % 1) * viewport.widthM,
     z: viewport.minZ + ((0.5 + index * SEQUENCE_INCREMENT.z) % 1) * viewport.heightM,

@@ -27,7 +27,7 @@ export const MEASURED_FAULTS = [
   'stoppedEarly',
 ] as const;
 
-export const FAULTS = [
+const FAULTS = [
   ...MEASURED_FAULTS,
 
   /** Turn the wheel further, and hold it there through the turn. */

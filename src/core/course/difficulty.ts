@@ -1,7 +1,7 @@
 export const DIFFICULTIES = ['easy', 'normal', 'hard'] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];
 
-export interface DifficultyRules {
+interface DifficultyRules {
   readonly targetTimeFactor: number;
   /** The run fails when its curb hit count reaches this value. */
   readonly curbHitLimit: number;

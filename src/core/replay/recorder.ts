@@ -5,7 +5,7 @@ import { REPLAY_HZ, toReplayFrameValues, type Recording } from './recording';
 
 const TICKS_PER_REPLAY_FRAME = TICKS_PER_SEC / REPLAY_HZ;
 
-export interface Recorder {
+interface Recorder {
   recordTick(state: SimulationState): void;
   /** The last replay frame of the result is the vehicle of `finalState`. */
   createRecording(finalState: SimulationState): Recording;

@@ -5,8 +5,9 @@ export const MAX_SCORE = 100;
 export const MAX_STARS = 3;
 export const THREE_STAR_SCORE = 85;
 export const TWO_STAR_SCORE = 65;
+const PENALTIES = { steeringJerk: 2, correction: 5, harshBrake: 5, curbHit: 5 };
 
-export interface ScoreInput {
+interface ScoreInput {
   readonly isCompleted: boolean;
   readonly durationSec: number;
   readonly targetTimeSec: number;
@@ -39,9 +40,11 @@ export const ZERO_SCORE: Score = {
 export function computeScore(input: ScoreInput): Score {
   const timeRatio = input.isCompleted ? clamp(input.targetTimeSec / input.durationSec, 0, 1) : 0;
   const scoreTime = Math.round(MAX_SUB_SCORE * timeRatio);
-  const scoreSmooth = applyPenalty(2 * input.steeringJerks);
-  const scoreCorrections = applyPenalty(5 * input.corrections);
-  const scoreBraking = applyPenalty(5 * input.harshBrakes + 5 * input.curbHits);
+  const scoreSmooth = applyPenalty(PENALTIES.steeringJerk * input.steeringJerks);
+  const scoreCorrections = applyPenalty(PENALTIES.correction * input.corrections);
+  const scoreBraking = applyPenalty(
+    PENALTIES.harshBrake * input.harshBrakes + PENALTIES.curbHit * input.curbHits,
+  );
   const score = scoreTime + scoreSmooth + scoreCorrections + scoreBraking;
   const stars = input.isCompleted ? countStars(score) : 0;
   return { scoreTime, scoreSmooth, scoreCorrections, scoreBraking, score, stars };

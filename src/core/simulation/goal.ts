@@ -6,6 +6,9 @@ import { RAD_PER_DEG } from '../units';
 import { BODY_CENTER_FORWARD_M, BODY_CORNERS } from '../vehicle/dimensions';
 import type { RouteProgress } from './routeProgress';
 
+/** This far beyond each end of the goal, and half as far beside it, counts as near. */
+const NEAR_GOAL_MARGIN_M = 1;
+
 /** The first condition of the goal that is not met. A direction says where the car has to move. */
 export type GoalViolation =
   | { readonly kind: 'checkpoint' | 'direction' | 'heading' | 'reverseEntry' }
@@ -58,6 +61,10 @@ export function findNearGoalViolation(
   const { goal } = course;
   if (goal === null) return null;
   const bodyCenter = advancePose(pose, BODY_CENTER_FORWARD_M, 0);
-  const isNear = isPointInBox(bodyCenter, { ...goal, l: goal.l + 2, w: goal.w + 1 });
+  const isNear = isPointInBox(bodyCenter, {
+    ...goal,
+    l: goal.l + 2 * NEAR_GOAL_MARGIN_M,
+    w: goal.w + NEAR_GOAL_MARGIN_M,
+  });
   return isNear ? findGoalViolation(course, goal, progress, pose) : null;
 }

@@ -11,7 +11,7 @@ const SELF_CENTERING_DELAY_SEC = 0.5;
 const SELF_CENTERING_MIN_SPEED_MPS = 5 / KMH_PER_MPS;
 const SELF_CENTERING_DISTANCE_CONSTANT_M = 3;
 
-export interface Movement {
+interface Movement {
   readonly vehicle: VehicleState;
   readonly distanceM: number;
   readonly proximity: Proximity | null;

@@ -6,7 +6,7 @@ import { createSegmentIndex } from '../geometry/segmentIndex';
 import { findNearestSegment, type NearestSegment } from '../vehicle/clearance';
 import { BODY_CENTER_FORWARD_M, BODY_LENGTH_M, BODY_WIDTH_M } from '../vehicle/dimensions';
 
-export interface ObstacleEdge extends Segment {
+interface ObstacleEdge extends Segment {
   readonly kind: ObstacleKind;
 }
 

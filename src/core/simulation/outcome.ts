@@ -4,7 +4,7 @@ import type { FailReason, RunOutcome, SimulationContext } from './simulationStat
 import { TICKS_PER_SEC } from './tick';
 
 export const GOAL_WAIT_TICK_COUNT = 2 * TICKS_PER_SEC;
-export const TIME_LIMIT_FACTOR = 3;
+const TIME_LIMIT_FACTOR = 3;
 
 interface OutcomeInput {
   readonly timeSec: number;

@@ -15,8 +15,7 @@ import { TICKS_PER_SEC } from './tick';
 /** Obstacles at this clearance or more are not tracked. */
 export const PROXIMITY_RANGE_M = 0.5;
 
-export const FAIL_REASONS = ['curb contact', 'red light', 'time limit'] as const;
-export type FailReason = (typeof FAIL_REASONS)[number];
+export type FailReason = 'curb contact' | 'red light' | 'time limit';
 
 export type RunOutcome =
   | { readonly status: 'completed' | 'abandoned'; readonly failReason: null }

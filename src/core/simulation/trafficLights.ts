@@ -10,7 +10,7 @@ export const CYCLE_DURATION_SEC =
 const APPROACH_RANGE_M = 40;
 const FRONT_BUMPER = { forwardM: FRONT_BUMPER_FORWARD_M, leftM: 0 };
 
-export interface LightApproach {
+interface LightApproach {
   readonly light: LightCycle;
   /** From the front bumper to the stop line. */
   readonly distanceM: number;

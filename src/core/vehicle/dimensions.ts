@@ -1,7 +1,7 @@
 import type { LocalPoint } from '../geometry/pose';
 
 export const WHEELBASE_M = 2.6;
-export const FRONT_OVERHANG_M = 0.85;
+const FRONT_OVERHANG_M = 0.85;
 export const REAR_OVERHANG_M = 0.75;
 export const BODY_WIDTH_M = 1.7;
 export const BODY_LENGTH_M = REAR_OVERHANG_M + WHEELBASE_M + FRONT_OVERHANG_M;

@@ -19,7 +19,7 @@ const CROSS_ROAD_WIDTH_M = 6;
 const CROSS_ROAD_HALF_LENGTH_M = 45;
 
 /** A straight, or a bend whose positive `turnDeg` turns left. */
-export type LanePiece =
+type LanePiece =
   { readonly lengthM: number } | { readonly radiusM: number; readonly turnDeg: number };
 
 /** A single-lane road of constant width between two junctions. */

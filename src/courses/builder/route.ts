@@ -5,7 +5,7 @@ import { RAD_PER_DEG } from '../../core/units';
 import { BODY_CENTER_FORWARD_M } from '../../core/vehicle/dimensions';
 import { computeSteeringWheelAngleDeg } from '../../core/vehicle/steering';
 
-export type StepSegment = Omit<PathSegment, 'stepIndex'>;
+type StepSegment = Omit<PathSegment, 'stepIndex'>;
 /** The segments that one instruction of the course's text covers. */
 export type Step = readonly StepSegment[];
 

@@ -4,7 +4,7 @@ import { createCorner, createPoint, createPose } from './coordinates';
 import { createCrossing, createDashedLine } from './markings';
 import { createRoad } from './road';
 
-export const STREET_HALF_LENGTH_M = 80;
+const STREET_HALF_LENGTH_M = 80;
 const END_RADIUS_M = 2;
 const CROSSING_FORWARD_M = 42;
 

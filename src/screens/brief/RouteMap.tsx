@@ -35,7 +35,7 @@ export const RouteMap = memo(function RouteMap({ course, ...insets }: RouteMapPr
       carPose={course.spawn}
       insets={insets}
       renderOverlay={(viewport) =>
-        placeStepNumbers(segments, STEP_NUMBER_SIZE * viewport.metersPerPoint).map(
+        listStepNumberPoints(segments, STEP_NUMBER_SIZE * viewport.metersPerPoint).map(
           (point, stepIndex) => (
             <StepNumber
               key={stepIndex}
@@ -50,7 +50,7 @@ export const RouteMap = memo(function RouteMap({ course, ...insets }: RouteMapPr
 });
 
 /** Returns a point on each step's last segment, moved aside if another is within `spacingM`. */
-function placeStepNumbers(segments: readonly PositionedSegment[], spacingM: number): Point[] {
+function listStepNumberPoints(segments: readonly PositionedSegment[], spacingM: number): Point[] {
   const points: Point[] = [];
   const lastSegments = segments.filter(
     (segment, index) => segment.stepIndex !== segments.at(index + 1)?.stepIndex,

@@ -21,9 +21,7 @@ export interface HudSnapshot {
 }
 
 /** The values that move on screen in every frame. */
-export type AnimatedValues = Readonly<
-  Record<'steeringWheelAngleDeg' | PedalName, SharedValue<number>>
->;
+type AnimatedValues = Readonly<Record<'steeringWheelAngleDeg' | PedalName, SharedValue<number>>>;
 
 /** Connects one run to the touch controls, the scene, the HUD and the sound. */
 export interface DriveSession {

@@ -5,7 +5,7 @@ import { MAX_FRAME_DELTA_SEC } from '../../core/simulation/runLoop';
 
 export const PLAYBACK_RATES = [0.5, 1, 2] as const;
 
-export interface PlaybackState {
+interface PlaybackState {
   readonly timeSec: number;
   readonly rate: (typeof PLAYBACK_RATES)[number];
   readonly isPlaying: boolean;

@@ -11,7 +11,7 @@ const MAX_PANEL_HEIGHT = 320;
 export const TELEMETRY_HEIGHT = 52;
 const GAP = 10;
 
-export interface ReplayLayout extends ViewLayout {
+interface ReplayLayout extends ViewLayout {
   /** The scene's part of the screen. It continues under the panel's rounded corners. */
   readonly sceneSize: Size;
   /** Keeps the controls over the scene clear of the notch and the panel. */

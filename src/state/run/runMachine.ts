@@ -17,7 +17,7 @@ import {
 const COUNTDOWN_START = 3;
 const COUNTDOWN_INTERVAL_MS = 700;
 
-export type SaveState =
+type SaveState =
   | { readonly status: 'saving' | 'failed' | 'skipped' }
   | { readonly status: 'saved'; readonly previousBestScore: number | null };
 

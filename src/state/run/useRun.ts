@@ -6,7 +6,7 @@ import type { RunActor } from './runMachine';
 
 type RunSnapshot = SnapshotFrom<RunActor>;
 
-export type RunPhase =
+type RunPhase =
   'idle' | 'tutorial' | 'countdown' | 'driving' | 'paused' | 'completed' | 'failed' | 'abandoned';
 
 export function getRunPhase({ value }: RunSnapshot): RunPhase {

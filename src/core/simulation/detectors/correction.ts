@@ -7,7 +7,7 @@ const REVERSAL_MAX_SPEED_KMH = 3;
 /** A steering reversal and a gear change within this distance are one correction. */
 const MERGE_DISTANCE_M = 0.5;
 
-export interface CorrectionDetector {
+interface CorrectionDetector {
   /** The sign of the latest steering wheel angle beyond `REVERSAL_ANGLE_DEG`; initially 0. */
   readonly steeringSign: number;
   readonly steeringOdometerM: number;

@@ -1,7 +1,7 @@
 const MIN_INTERVAL_SEC = 0.5;
 const SEPARATION_CLEARANCE_M = 0.05;
 
-export interface CurbHitDetector {
+interface CurbHitDetector {
   readonly lastContactTimeSec: number;
   /** Whether the clearance has exceeded `SEPARATION_CLEARANCE_M` since the last contact. */
   readonly hasSeparated: boolean;

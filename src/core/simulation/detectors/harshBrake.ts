@@ -1,7 +1,7 @@
 import { computeBrakeDecelerationMps2, HARSH_DECELERATION_MPS2 } from '../../vehicle/pedals';
 import type { VehicleState } from '../../vehicle/vehicleState';
 
-export interface HarshBrakeDetector {
+interface HarshBrakeDetector {
   /** Whether the present press of the brake has been counted. */
   readonly isPressCounted: boolean;
   /** Whether the latest tick is a new harsh brake. */

@@ -8,7 +8,7 @@ const WINDOW_SEC = 0.6;
 const TICKS_PER_SAMPLE = 3;
 const WINDOW_INTERVAL_COUNT = (WINDOW_SEC * TICKS_PER_SEC) / TICKS_PER_SAMPLE;
 
-export interface SteeringJerkDetector {
+interface SteeringJerkDetector {
   /** Steering wheel angles of the last `WINDOW_SEC`, oldest first. */
   readonly anglesDeg: readonly number[];
   readonly lastJerkTimeSec: number;

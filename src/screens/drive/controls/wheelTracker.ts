@@ -4,7 +4,7 @@ import { RAD_PER_DEG } from '../../../core/units';
 /** Near the hub, a tiny movement is a large change of angle. */
 const HUB_RADIUS = 25;
 
-export interface WheelTracker {
+interface WheelTracker {
   /** `x` and `y` are relative to the wheel's center, in points, with y down. */
   beginTouch(x: number, y: number): void;
   /** Returns the counterclockwise rotation of the finger since its previous position. */
