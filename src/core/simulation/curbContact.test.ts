@@ -4,8 +4,10 @@ import {
   createTestContext,
   runSteps,
 } from '../../../test/simulation';
+import { createParkedCar } from '../../courses/builder/obstacles';
 import { loadCourse } from '../../courses/catalog';
 import { toWorldPoint } from '../geometry/pose';
+import { BODY_LENGTH_M, FRONT_BUMPER_FORWARD_M } from '../vehicle/dimensions';
 import { updateCurbHitDetector } from './detectors/curbHit';
 import { countEvents } from './runEvent';
 import { createSimulationContext } from './simulationState';
@@ -57,7 +59,7 @@ test.each([
     expect(
       updateCurbHitDetector(detector, {
         timeSec: intervalSec,
-        isInContact: true,
+        contact: {},
         clearanceM: 0.02,
       }),
     ).toMatchObject({ isDetected });
@@ -72,6 +74,23 @@ test('a hit names the obstacle and the part of the body', () => {
   const state = runSteps(context, [{ durationSec: 3, throttle: 0.3, gear: 'R' }]);
 
   expect(state.events).toMatchObject([{ obstacleKind: 'cone', bodyPart: 'rearRight' }]);
+});
+
+test('a hit names the obstacle that stopped the car, not a nearer one beside it', () => {
+  const context = createTestContext({
+    curbs: [{ start: { x: -10, z: 0.88 }, end: { x: 10, z: 0.88 } }],
+    obstacles: [
+      createParkedCar({ x: FRONT_BUMPER_FORWARD_M + 0.08 + BODY_LENGTH_M / 2, z: 0, heading: 0 }),
+    ],
+  });
+
+  const state = runSteps(
+    context,
+    [{ durationSec: 0.1 }],
+    createMidRunState(context, { speedMps: 11 }),
+  );
+
+  expect(state.events).toMatchObject([{ obstacleKind: 'parkedCar' }]);
 });
 
 test.each([

@@ -20,9 +20,9 @@ export interface TickResult {
   readonly odometerM: number;
   readonly previousVehicle: VehicleState;
   readonly vehicle: VehicleState;
-  readonly proximity: Proximity | null;
+
   readonly clearanceM: number;
-  readonly isInContact: boolean;
+  readonly contact: Proximity | null;
 }
 
 export const INITIAL_DETECTORS = {
@@ -49,15 +49,15 @@ export function listTickEvents(
   tick: TickResult,
   lights: readonly LightCycle[],
 ): RunEvent[] {
-  const { timeSec: t, previousVehicle, vehicle, proximity } = tick;
+  const { timeSec: t, previousVehicle, vehicle, contact } = tick;
   const events: RunEvent[] = [];
-  if (detectors.curbHit.isDetected && proximity !== null) {
+  if (detectors.curbHit.isDetected && contact !== null) {
     events.push({
       t,
       type: 'curbHit',
-      obstacleKind: proximity.segment.kind,
-      bodyPart: findBodyPart(proximity.localPoint),
-      point: toWorldPoint(vehicle.pose, proximity.localPoint),
+      obstacleKind: contact.segment.kind,
+      bodyPart: findBodyPart(contact.localPoint),
+      point: toWorldPoint(vehicle.pose, contact.localPoint),
     });
   }
   if (detectors.correction.detectedCause !== null) {

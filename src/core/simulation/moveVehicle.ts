@@ -15,7 +15,8 @@ interface Movement {
   readonly vehicle: VehicleState;
   readonly distanceM: number;
   readonly proximity: Proximity | null;
-  readonly isInContact: boolean;
+  /** What the refused move would have touched; `null` when the move is made. */
+  readonly contact: Proximity | null;
 }
 
 /**
@@ -29,16 +30,20 @@ export function moveVehicle(
 ): Movement {
   const vehicle = stepVehicle(state.vehicle, applySelfCentering(state, input), TICK_SEC);
   const distanceM = (Math.abs(state.vehicle.speedMps + vehicle.speedMps) / 2) * TICK_SEC;
-  if (distanceM === 0)
-    return { vehicle, distanceM, proximity: state.proximity, isInContact: false };
+  if (distanceM === 0) return { vehicle, distanceM, proximity: state.proximity, contact: null };
 
   const proximity = obstacleIndex.findProximity(vehicle.pose, PROXIMITY_RANGE_M);
   const minClearanceM = Math.min(CONTACT_CLEARANCE_M, state.proximity?.clearanceM ?? Infinity);
   if (proximity !== null && proximity.clearanceM < minClearanceM) {
     const stoppedVehicle = { ...vehicle, pose: state.vehicle.pose, speedMps: 0 };
-    return { vehicle: stoppedVehicle, distanceM: 0, proximity: state.proximity, isInContact: true };
+    return {
+      vehicle: stoppedVehicle,
+      distanceM: 0,
+      proximity: state.proximity,
+      contact: proximity,
+    };
   }
-  return { vehicle, distanceM, proximity, isInContact: false };
+  return { vehicle, distanceM, proximity, contact: null };
 }
 
 function applySelfCentering(state: SimulationState, input: ControlInput): ControlInput {

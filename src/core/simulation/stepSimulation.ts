@@ -20,7 +20,7 @@ export function stepSimulation(
   if (state.outcome !== null) return state;
   const { course, obstacleIndex } = context;
 
-  const { vehicle, distanceM, proximity, isInContact } = moveVehicle(obstacleIndex, state, input);
+  const { vehicle, distanceM, proximity, contact } = moveVehicle(obstacleIndex, state, input);
   const odometerM = state.odometerM + distanceM;
   // Run time and events start when the car first moves.
   if (odometerM === 0) return { ...state, vehicle };
@@ -37,9 +37,8 @@ export function stepSimulation(
     odometerM,
     previousVehicle: state.vehicle,
     vehicle,
-    proximity,
     clearanceM: proximity?.clearanceM ?? Infinity,
-    isInContact,
+    contact,
   };
   const detectors = updateDetectors(state.detectors, tick);
   const newEvents = listTickEvents(detectors, tick, course.lights);

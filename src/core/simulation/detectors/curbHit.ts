@@ -1,3 +1,5 @@
+import type { Proximity } from '../obstacleIndex';
+
 const MIN_INTERVAL_SEC = 0.5;
 const SEPARATION_CLEARANCE_M = 0.05;
 
@@ -17,10 +19,14 @@ export const INITIAL_CURB_HIT_DETECTOR: CurbHitDetector = {
 
 export function updateCurbHitDetector(
   detector: CurbHitDetector,
-  tick: { readonly timeSec: number; readonly isInContact: boolean; readonly clearanceM: number },
+  tick: {
+    readonly timeSec: number;
+    readonly contact: Proximity | null;
+    readonly clearanceM: number;
+  },
 ): CurbHitDetector {
   const { lastContactTimeSec, hasSeparated } = detector;
-  if (tick.isInContact) {
+  if (tick.contact !== null) {
     const isDetected = hasSeparated && tick.timeSec - lastContactTimeSec >= MIN_INTERVAL_SEC;
     return { lastContactTimeSec: tick.timeSec, hasSeparated: false, isDetected };
   }
