@@ -44,6 +44,16 @@ test('the list has one course and difficulty, newest first', async () => {
   expect(await listIds(attempts)).toEqual(['3', '0']);
 });
 
+test.each(['{', '{"fault":"unknown"}'])(
+  'an attempt with the invalid diagnosis %s opens without one',
+  async (diagnosis) => {
+    const { attempts, connection } = await saveAttempts([{}]);
+    await connection.executeSql('UPDATE attempts SET diagnosis = ?', [diagnosis]);
+
+    expect(await attempts.findLatestAttempt()).toMatchObject({ id: '0', diagnosis: null });
+  },
+);
+
 test('a page starts at its offset', async () => {
   const { attempts } = await saveAttempts([{}, {}, {}, {}]);
 

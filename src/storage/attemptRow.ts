@@ -1,4 +1,5 @@
 import type { Attempt } from '../core/attempt/attempt';
+import { diagnosisSchema, type Diagnosis } from '../core/attempt/diagnosis';
 import type { SqlValue } from '../services/sqlDatabase';
 
 export interface AttemptRow extends Omit<Attempt, 'isCockpitOnly' | 'diagnosis'> {
@@ -53,6 +54,15 @@ export function toAttempt(row: AttemptRow): Attempt {
   return {
     ...row,
     isCockpitOnly: row.isCockpitOnly === 1,
-    diagnosis: row.diagnosis === null ? null : JSON.parse(row.diagnosis),
+    diagnosis: row.diagnosis === null ? null : parseDiagnosis(row.diagnosis),
   };
+}
+
+/** An invalid diagnosis reads as none, so that its attempt still opens. */
+function parseDiagnosis(json: string): Diagnosis | null {
+  try {
+    return diagnosisSchema.assert(JSON.parse(json));
+  } catch {
+    return null;
+  }
 }
