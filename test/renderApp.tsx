@@ -107,9 +107,11 @@ export async function driveIntoCurb() {
 }
 
 export async function emitAppState(status: 'active' | 'inactive' | 'background') {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.filter(([eventName]) => eventName === 'change');
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls.filter(
+    ([eventName], index) =>
+      eventName === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
   act(() => listeners.forEach(([, listener]) => listener(status)));
   await advanceTime();
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import InfoIcon from 'lucide-react-native/icons/info';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
@@ -42,6 +42,10 @@ export function useStoreActions(): StoreActions {
   const showToast = useShowToast();
   const mutationKey = ['store'];
 
+  const activeActions = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as StoreAction,
+  });
   const mutation = useMutation({
     mutationKey,
     mutationFn: (action: StoreAction): Promise<PurchaseResult | OwnershipResult> =>
@@ -59,7 +63,7 @@ export function useStoreActions(): StoreActions {
   });
 
   return {
-    activeAction: mutation.isPending ? mutation.variables : null,
+    activeAction: activeActions.at(0) ?? null,
     isPurchasePending: mutation.data === 'pending',
     startAction(action) {
       if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(action);

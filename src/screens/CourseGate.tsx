@@ -34,6 +34,14 @@ function CourseLoader({ courseId, children }: CourseGateProps): ReactElement {
 
 function UnlockRedirect({ courseId }: { courseId: CourseId }): ReactElement {
   const navigation = useStackNavigation();
-  useEffect(() => navigation.replace('Unlock', { courseId }), [navigation, courseId]);
+  // After a refund, the screens below this one can belong to the locked course too.
+  useEffect(
+    () =>
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Tabs' }, { name: 'Unlock', params: { courseId } }],
+      }),
+    [navigation, courseId],
+  );
   return <LoadingState />;
 }

@@ -72,6 +72,7 @@ function Toast({ color, icon, title, body }: ToastMessage): ReactElement {
   const entranceStyle = useEntranceStyle(-24);
   return (
     <Animated.View
+      testID="toast"
       role="alert"
       style={[
         styles.toast,

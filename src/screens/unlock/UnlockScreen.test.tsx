@@ -36,7 +36,6 @@ test('a double tap on Unlock starts one purchase', async () => {
 });
 
 test.each([
-  { mode: 'cancel', expectedText: 'One purchase, no subscription' },
   { mode: 'pending', expectedText: 'Waiting for approval' },
   { mode: 'offline', expectedText: 'Can’t reach the store' },
   { mode: 'error', expectedText: 'The store couldn’t finish that' },
@@ -52,14 +51,31 @@ test.each([
   },
 );
 
+test('a cancelled purchase shows no toast', async () => {
+  await openUnlock('cancel');
+
+  await pressControl('Unlock');
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('Unlock is busy during a purchase, also after reopening the screen', async () => {
+  await openUnlock('slow');
+  await pressControl('Unlock');
+
+  await pressControl('Close');
+  await pressControl(/^Narrow Road/);
+
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeBusy();
+});
+
 test('a slow store ends in a timeout toast', async () => {
   await openUnlock('slow');
   await pressControl('Unlock');
-  expect(screen.getByRole('button', { name: 'Unlock' })).toBeBusy();
 
   await advanceTime(15_000);
 
-  expect(screen.getByText('The store is taking too long')).toBeOnTheScreen();
+  expect(screen.getByTestId('toast')).toHaveTextContent(/The store is taking too long/);
 });
 
 test('a pending purchase unlocks when it is approved', async () => {
@@ -99,4 +115,15 @@ test('a refund relocks the courses and keeps their stars', async () => {
   expect(screen.getByTestId('course-tile-parallel-parking')).toHaveAccessibleName(
     'Parallel Parking, 3 of 3 stars, Locked',
   );
+});
+
+test('a refund during a run leads to Unlock, and from there to Home', async () => {
+  const { purchaseService } = await launchApp('owned', 'course/u-turn-1');
+  await pressControl('Drive');
+  purchaseService.account.setState({ owned: false });
+  await emitAppState('active');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('All courses')).toBeOnTheScreen();
 });
