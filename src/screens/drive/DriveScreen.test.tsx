@@ -65,6 +65,15 @@ test.each(['inactive', 'background'])('the app state %s pauses the run', async (
   expect(screen.getByText('Paused')).toBeOnTheScreen();
 });
 
+test('resuming returns to an unfinished tutorial', async () => {
+  await launchRun('s-curve', { tutorialCompleted: false });
+  await tapDriveButton('pause-button');
+
+  await pressControl('Resume');
+
+  expect(screen.getByText('Two thumbs, no hurry')).toBeOnTheScreen();
+});
+
 test('a pause releases the accelerator', async () => {
   await launchRun('first-lesson');
   await driveBriefly();
@@ -129,7 +138,10 @@ test.each([
   expect(screen.queryAllByTestId('cue-instruction')).toHaveLength(expectedCount);
 });
 
-test('a recovery path continues the run as practice, with cues', async () => {
+test.each([
+  ['is marked as practice', 'hud-practice'],
+  ['has cues, also on Normal', 'cue-instruction'],
+])('a run on a recovery path %s', async (_, testId) => {
   await launchRun('s-curve', { difficulty: 'normal' });
   await driveIntoCurb();
   await tapDriveButton('pause-button');
@@ -137,8 +149,7 @@ test('a recovery path continues the run as practice, with cues', async () => {
   await pressControl('Show me a way out');
   await renderFrames(1);
 
-  expect(screen.getByTestId('hud-practice')).toBeOnTheScreen();
-  expect(screen.getByTestId('cue-instruction')).toBeOnTheScreen();
+  expect(screen.getByTestId(testId)).toBeOnTheScreen();
 });
 
 test.each([

@@ -31,6 +31,8 @@ export interface RunDependencies {
 
 interface RunMachineContext extends RunDependencies {
   readonly run: Run | null;
+  readonly showsTutorial: boolean;
+  /** 0 once the car may move. */
   readonly countdown: number;
   readonly isCockpitOnly: boolean;
   /** Whether the player paused in order to get a recovery path. */
@@ -61,7 +63,8 @@ export const runMachine = setup({
       const practice = event.type === 'RESTART' ? event.practice : null;
       return {
         run: createRun(event.courseContext, practice),
-        countdown: COUNTDOWN_START,
+        showsTutorial: event.type === 'START' && event.showsTutorial,
+        countdown: event.type === 'START' ? COUNTDOWN_START : 0,
         isCockpitOnly: true,
       };
     }),
@@ -107,7 +110,8 @@ export const runMachine = setup({
   context: ({ input }) => ({
     ...input,
     run: null,
-    countdown: COUNTDOWN_START,
+    showsTutorial: false,
+    countdown: 0,
     isCockpitOnly: true,
     isRecoveryRequested: false,
     result: null,
@@ -115,14 +119,7 @@ export const runMachine = setup({
   }),
   initial: 'idle',
   on: {
-    START: [
-      {
-        guard: ({ event }) => event.showsTutorial,
-        target: '.active.tutorial',
-        actions: 'beginRun',
-      },
-      { target: '.active.countdown', actions: 'beginRun' },
-    ],
+    START: { target: '.active', actions: 'beginRun' },
     RESTART: { target: '.active.driving', actions: 'beginRun' },
     QUIT: '.idle',
     RETRY_SAVE: {
@@ -137,7 +134,7 @@ export const runMachine = setup({
   states: {
     idle: {},
     active: {
-      initial: 'countdown',
+      initial: 'tutorial',
       on: {
         // Drive sends START when it opens, also for a practice run that Replay has already begun.
         START: {
@@ -145,6 +142,7 @@ export const runMachine = setup({
             context.run?.context.course.id === event.courseContext.course.id,
         },
         RESTART: { target: '.driving', actions: ['saveAbandonedRun', 'beginRun'] },
+        PAUSE: '.paused',
         QUIT: { target: 'abandoned', actions: 'saveAbandonedRun' },
         FINISH: [
           {
@@ -155,28 +153,28 @@ export const runMachine = setup({
         ],
       },
       states: {
-        tutorial: { on: { END_TUTORIAL: 'countdown' } },
+        // A run that starts or resumes passes through whichever of these two states it has completed.
+        tutorial: {
+          always: { guard: ({ context }) => !context.showsTutorial, target: 'countdown' },
+          on: { END_TUTORIAL: { actions: assign({ showsTutorial: false }) } },
+        },
         countdown: {
-          on: { PAUSE: 'paused' },
+          always: { guard: ({ context }) => context.countdown === 0, target: 'driving' },
           after: {
-            [COUNTDOWN_INTERVAL_MS]: [
-              { guard: ({ context }) => context.countdown === 1, target: 'driving' },
-              {
-                target: 'countdown',
-                reenter: true,
-                actions: assign({ countdown: ({ context }) => context.countdown - 1 }),
-              },
-            ],
+            [COUNTDOWN_INTERVAL_MS]: {
+              target: 'countdown',
+              reenter: true,
+              actions: assign({ countdown: ({ context }) => context.countdown - 1 }),
+            },
           },
         },
         driving: {
           on: {
-            PAUSE: 'paused',
             REQUEST_RECOVERY: { target: 'paused', actions: assign({ isRecoveryRequested: true }) },
             USE_OUTSIDE_CAMERA: { actions: assign({ isCockpitOnly: false }) },
           },
         },
-        paused: { exit: assign({ isRecoveryRequested: false }), on: { RESUME: 'driving' } },
+        paused: { exit: assign({ isRecoveryRequested: false }), on: { RESUME: 'tutorial' } },
       },
     },
     completed: { entry: ['assignResult', 'resetSaveState', 'saveResult', 'emitFinished'] },
