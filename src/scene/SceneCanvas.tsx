@@ -1,5 +1,5 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { ViewSize } from './camera/viewpoint';
 import { SceneRenderer } from './rendering/SceneRenderer';
@@ -15,6 +15,9 @@ interface SceneCanvasProps extends SceneProps {
 /** A stopped scene draws one frame when a prop changes. An inactive app draws none. */
 export function SceneCanvas(props: SceneCanvasProps): ReactElement {
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const rendererRef = useRef<SceneRenderer>(null);
+  // fiber stops its loop only later, and a blocking GL call after the native unmount hangs iOS.
+  useLayoutEffect(() => () => rendererRef.current?.stopRendering(), []);
   // An error boundary sees only what is thrown during a React render.
   if (failure) throw failure.error;
 
@@ -23,7 +26,10 @@ export function SceneCanvas(props: SceneCanvasProps): ReactElement {
   return (
     <Canvas
       flat
-      gl={(defaults) => new SceneRenderer(defaults, handleError)}
+      gl={(defaults) => {
+        rendererRef.current = new SceneRenderer(defaults, handleError);
+        return rendererRef.current;
+      }}
       frameloop={props.isAppActive ? activeFrameloop : 'never'}
       pointerEvents="none"
     >
@@ -46,9 +52,9 @@ function SceneContent(props: SceneCanvasProps & { onError: (error: unknown) => v
   useEffect(() => requestFrame(), [props, requestFrame]);
 
   useFrame(({ gl }, deltaSec) => {
-    if (!isAppActive) return;
+    const renderer = gl as SceneRenderer;
+    if (!isAppActive || renderer.isStopped) return;
     try {
-      const renderer = gl as SceneRenderer;
       renderer.flushCommands();
       if (isRunning) onFrame(deltaSec);
       sceneGraph.showFrame(getFrame(), props, isRunning ? deltaSec : 0);

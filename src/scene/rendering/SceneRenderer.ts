@@ -4,6 +4,7 @@ import { WebGLRenderer, type WebGLRendererParameters } from 'three';
 export class SceneRenderer extends WebGLRenderer {
   /** Draws without presenting. fiber replaces `render` with a method that also ends the frame. */
   readonly renderPass = this.render.bind(this);
+  isStopped = false;
 
   /** `onError` receives an error of fiber's own render call, which no other code could catch. */
   constructor(parameters: WebGLRendererParameters, onError: (error: unknown) => void) {
@@ -18,12 +19,17 @@ export class SceneRenderer extends WebGLRenderer {
       throw new Error(`Shader program failed to link: ${logs.join('\n')}`);
     };
     this.render = (scene, camera) => {
+      if (this.isStopped) return;
       try {
         this.renderPass(scene, camera);
       } catch (error) {
         onError(error);
       }
     };
+  }
+
+  stopRendering(): void {
+    this.isStopped = true;
   }
 
   /** Waits for expo-gl's unbounded command queue, so that a slow GPU lowers the frame rate. */
