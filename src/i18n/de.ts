@@ -173,7 +173,7 @@ export const de: Translation = {
     offPath: 'Du bist neben der Linie',
     straighten: 'Lenkrad gerade',
     steerTo: 'Lenkrad auf {{position}}',
-    steerSlightly: 'Leicht nach {{side}}',
+    steerToMark: 'Nach {{side}} zur Marke',
     fullLock: 'Voll nach {{side}}',
     actions: {
       go: 'Sanft weiterfahren',
@@ -183,7 +183,7 @@ export const de: Translation = {
       steer: 'Zur Marke lenken',
       changeGear: '{{gear}} einlegen',
       waitAtLight: 'Auf Grün warten',
-      waitInGoal: 'Genau so. Bleib stehen',
+      waitInGoal: 'Genau so!',
     },
     targets: {
       steeringChange: 'Lenken in {{distance}}',
@@ -195,12 +195,12 @@ export const de: Translation = {
   tutorial: {
     title: 'Zwei Daumen, keine Eile',
     note: 'Probier alles aus. Das Auto fährt noch nicht.',
-    wheel: { title: 'Zum Lenken kreisen', body: 'Anderthalb Umdrehungen in jede Richtung.' },
+    wheel: { title: 'Zum Lenken kreisen', body: 'Dreh den gelben Streifen zur grünen Marke.' },
     accelerator: {
       title: 'Gas halten zum Fahren',
       body: 'Unten ist Schritttempo. Nach oben wird es schneller.',
     },
-    brake: { title: 'Sanft bremsen', body: 'Der rote Bereich ist zu hart. Halte im grünen Feld.' },
+    brake: { title: 'Sanft bremsen', body: 'Bleib unter dem roten Bereich.' },
     start: 'Ich bin bereit',
   },
   pause: {

@@ -168,7 +168,7 @@ export const en = {
     offPath: 'You’re off the line',
     straighten: 'Straighten the wheel',
     steerTo: 'Wheel to {{position}}',
-    steerSlightly: 'Steer slightly {{side}}',
+    steerToMark: 'Turn {{side}} to the mark',
     fullLock: 'Full lock {{side}}',
     actions: {
       go: 'Drive on gently',
@@ -178,7 +178,7 @@ export const en = {
       steer: 'Turn to the mark',
       changeGear: 'Select {{gear}}',
       waitAtLight: 'Wait for green',
-      waitInGoal: 'That’s it. Stay there',
+      waitInGoal: 'That’s it!',
     },
     targets: {
       steeringChange: 'Steer in {{distance}}',
@@ -189,15 +189,18 @@ export const en = {
   },
   tutorial: {
     title: 'Two thumbs, no hurry',
-    note: 'Try the controls now. The car won’t move yet.',
-    wheel: { title: 'Circle the wheel to steer', body: 'It turns one and a half times each way.' },
+    note: 'Try them now. The car won’t move yet.',
+    wheel: {
+      title: 'Circle the wheel to steer',
+      body: 'Bring its yellow stripe to the green mark.',
+    },
     accelerator: {
       title: 'Hold Go to move',
       body: 'Low on the pedal is a crawl. Slide up for more.',
     },
     brake: {
       title: 'Brake gently',
-      body: 'The red band is harsh. Stop in the green box to finish.',
+      body: 'Stay below the red band.',
     },
     start: 'I’m ready',
   },

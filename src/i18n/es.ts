@@ -177,7 +177,7 @@ export const es: Translation = {
     offPath: 'Te has desviado',
     straighten: 'Endereza el volante',
     steerTo: 'Volante a {{position}}',
-    steerSlightly: 'Un poco a la {{side}}',
+    steerToMark: 'A la marca, {{side}}',
     fullLock: 'Todo a la {{side}}',
     actions: {
       go: 'Avanza con suavidad',
@@ -187,7 +187,7 @@ export const es: Translation = {
       steer: 'Gira hasta la marca',
       changeGear: 'Pon la {{gear}}',
       waitAtLight: 'Espera al verde',
-      waitInGoal: 'Eso es. Quédate ahí',
+      waitInGoal: '¡Eso es!',
     },
     targets: {
       steeringChange: 'Gira en {{distance}}',
@@ -199,14 +199,17 @@ export const es: Translation = {
   tutorial: {
     title: 'Dos pulgares y sin prisa',
     note: 'Prueba los mandos. El coche aún no se mueve.',
-    wheel: { title: 'Gira el volante en círculo', body: 'Da vuelta y media hacia cada lado.' },
+    wheel: {
+      title: 'Gira el volante en círculo',
+      body: 'Lleva la franja amarilla a la marca verde.',
+    },
     accelerator: {
       title: 'Mantén el acelerador',
       body: 'Abajo va despacio. Desliza hacia arriba para más.',
     },
     brake: {
       title: 'Frena con suavidad',
-      body: 'La franja roja es un frenazo. Para en la zona verde.',
+      body: 'No llegues a la franja roja.',
     },
     start: 'Vamos allá',
   },

@@ -160,7 +160,7 @@ export const ja: Translation = {
     offPath: 'ラインから外れました',
     straighten: 'ハンドルを戻す',
     steerTo: '{{position}}に合わせる',
-    steerSlightly: '少しだけ{{side}}へ',
+    steerToMark: '印まで{{side}}へ回す',
     fullLock: '{{side}}いっぱいに切る',
     actions: {
       go: 'ゆっくり進む',
@@ -182,12 +182,12 @@ export const ja: Translation = {
   tutorial: {
     title: '親指2本で、あせらずに',
     note: '操作を試せます。車はまだ動きません。',
-    wheel: { title: '円を描いてハンドル操作', body: '左右それぞれ1回転半まで回ります。' },
+    wheel: { title: '円を描いてハンドル操作', body: '黄色の帯を緑の印に合わせます。' },
     accelerator: {
       title: '「進む」を押し続ける',
       body: '下のほうは徐行、上にずらすと加速します。',
     },
-    brake: { title: 'ブレーキはやさしく', body: '赤い帯は急ブレーキ。緑の枠で止まればゴール。' },
+    brake: { title: 'ブレーキはやさしく', body: '赤い帯より下を押しましょう。' },
     start: '準備OK',
   },
   pause: {

@@ -99,13 +99,18 @@ function Instruction({ action }: { action: Exclude<CueAction, 'offPath'> }): Rea
     return cue.action === 'steer' || (isRolling && isOffMark) ? cue.steeringMarkDeg : null;
   });
 
+  const turnsLeft = useHud(
+    ({ state }) => (pendingMarkDeg ?? 0) > state.vehicle.steeringWheelAngleDeg,
+  );
+
   function describeMark(markDeg: number): string {
+    const side = t(turnsLeft ? 'sides.left' : 'sides.right');
     if (markDeg === 0) return t('cues.straighten');
-    const side = t(markDeg > 0 ? 'sides.left' : 'sides.right');
-    if (Math.abs(markDeg) < DEG_PER_QUARTER_TURN) return t('cues.steerSlightly', { side });
-    if (Math.abs(markDeg) < MAX_STEERING_WHEEL_ANGLE_DEG)
-      return t('cues.steerTo', { position: formatSteering(markDeg) });
-    return t('cues.fullLock', { side });
+    if (Math.abs(markDeg) === MAX_STEERING_WHEEL_ANGLE_DEG)
+      return t('cues.fullLock', { side: t(markDeg > 0 ? 'sides.left' : 'sides.right') });
+    // The gauge counts quarter turns, so it has no name for a mark between two of them.
+    if (markDeg % DEG_PER_QUARTER_TURN !== 0) return t('cues.steerToMark', { side });
+    return t('cues.steerTo', { position: formatSteering(markDeg) });
   }
 
   const actionKey = action === 'go' && gear === 'R' ? 'reverse' : action;
