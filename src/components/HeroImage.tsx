@@ -4,14 +4,16 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import heroImage from '../../assets/images/hero.jpg';
+import { useIsLandscape } from '../ui/layout';
 
 /** The picture of the parked learner's car. It fills its parent. */
 export function HeroImage(): ReactElement {
   return <Image aria-hidden source={heroImage} resizeMode="cover" style={styles.image} />;
 }
 
-/** The same picture at the top of a screen, shaded so that the status bar stays legible. */
+/** The same picture for `HeroLayout`, shaded in portrait so that the status bar stays legible. */
 export function HeroBanner(): ReactElement {
+  if (useIsLandscape()) return <HeroImage />;
   return (
     <>
       <HeroImage />

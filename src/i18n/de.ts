@@ -397,7 +397,6 @@ export const de: Translation = {
     },
   },
   replay: {
-    demonstration: 'Vorführung',
     play: 'Abspielen',
     previous: 'Vorige Marke',
     next: 'Nächste Marke',

@@ -398,7 +398,6 @@ export const en = {
     },
   },
   replay: {
-    demonstration: 'Demonstration',
     play: 'Play',
     previous: 'Previous marker',
     next: 'Next marker',

@@ -410,7 +410,6 @@ export const es: Translation = {
     },
   },
   replay: {
-    demonstration: 'Demostración',
     play: 'Reproducir',
     previous: 'Marca anterior',
     next: 'Marca siguiente',

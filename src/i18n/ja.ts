@@ -387,7 +387,6 @@ export const ja: Translation = {
     },
   },
   replay: {
-    demonstration: 'お手本',
     play: '再生',
     previous: '前のマーク',
     next: '次のマーク',

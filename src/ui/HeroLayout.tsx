@@ -5,7 +5,10 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 import { Footer, FOOTER_FADE_HEIGHT } from './Footer';
 import { layout, useIsLandscape, useScreenMargin } from './layout';
 import { Row } from './Row';
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from './theme';
+import { RADII, SPACING, useTheme } from './theme';
+import { TwoColumns } from './TwoColumns';
+
+const TOOLBAR_MARGIN = 14;
 
 interface HeroLayoutProps extends PropsWithChildren {
   /** Fills the picture area. `coveredInsets` is the part that the toolbar and the panel hide. */
@@ -14,12 +17,22 @@ interface HeroLayoutProps extends PropsWithChildren {
   readonly minHeroRatio: number;
   /** Controls that float over the top of the picture. */
   readonly toolbar?: ReactNode;
-  /** Buttons that stay in view below the scrolling content. */
+  /** Buttons that stay in view while the content scrolls. */
   readonly footer: ReactNode;
 }
 
-/** A picture with a panel over its lower edge, or over its right edge in landscape. */
-export function HeroLayout({
+/** A screen of a picture, scrolling content and buttons. */
+export function HeroLayout(props: HeroLayoutProps): ReactElement {
+  const theme = useTheme();
+  const isLandscape = useIsLandscape();
+  return (
+    <View style={[layout.fill, { backgroundColor: theme.background }]}>
+      {isLandscape ? <LandscapeLayout {...props} /> : <PortraitLayout {...props} />}
+    </View>
+  );
+}
+
+function PortraitLayout({
   renderHero,
   minHeroRatio,
   toolbar,
@@ -29,63 +42,48 @@ export function HeroLayout({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isLandscape = useIsLandscape();
-  const screenMargin = useScreenMargin();
-
-  const background = { backgroundColor: theme.background };
-  const toolbarTop = insets.top + 10;
-  const margins = isLandscape
-    ? {
-        paddingLeft: SPACING.screenMargin,
-        paddingRight: Math.max(SPACING.screenMargin, insets.right),
-      }
-    : { paddingHorizontal: screenMargin };
-  const hero = renderHero({
-    top: toolbarTop + MIN_TOUCH_SIZE / 2,
-    left: insets.left,
-    right: isLandscape ? RADII.sheet : 0,
-    bottom: isLandscape ? 0 : RADII.sheet,
-  });
-
+  const paddingHorizontal = useScreenMargin();
   return (
-    <View style={[layout.fill, background, isLandscape && styles.landscape]}>
-      {isLandscape && <View style={styles.sideHero}>{hero}</View>}
-      <View style={[layout.fill, isLandscape && [styles.sidePanel, background]]}>
-        <ScrollView bounces={false} contentContainerStyle={styles.growing}>
-          {!isLandscape && (
-            <View style={[styles.growing, { minHeight: height * minHeroRatio + RADII.sheet }]}>
-              {hero}
-            </View>
-          )}
-          <View style={[styles.content, margins, !isLandscape && [styles.lowerPanel, background]]}>
-            {children}
-          </View>
-        </ScrollView>
-        <Footer style={margins}>{footer}</Footer>
+    <>
+      <ScrollView bounces={false} contentContainerStyle={styles.growing}>
+        <View style={[styles.growing, { minHeight: height * minHeroRatio + RADII.sheet }]}>
+          {renderHero({
+            top: insets.top + 2 * TOOLBAR_MARGIN,
+            left: 0,
+            right: 0,
+            bottom: RADII.sheet,
+          })}
+        </View>
+        <View
+          style={[
+            styles.content,
+            styles.panel,
+            { paddingHorizontal, backgroundColor: theme.background },
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+      <Footer style={{ paddingHorizontal }}>{footer}</Footer>
+      <Row style={[styles.toolbar, { top: insets.top }]}>{toolbar}</Row>
+    </>
+  );
+}
+
+function LandscapeLayout({ renderHero, toolbar, footer, children }: HeroLayoutProps): ReactElement {
+  return (
+    <TwoColumns footer={footer} details={children}>
+      <View style={styles.heroCard}>
+        {renderHero({ top: 2 * TOOLBAR_MARGIN, left: 0, right: 0, bottom: 0 })}
+        <Row style={styles.toolbar}>{toolbar}</Row>
       </View>
-      <Row
-        style={[
-          styles.toolbar,
-          { top: toolbarTop, paddingLeft: Math.max(insets.left, 16) },
-          isLandscape && styles.sideToolbar,
-        ]}
-      >
-        {toolbar}
-      </Row>
-    </View>
+    </TwoColumns>
   );
 }
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  landscape: { flexDirection: 'row' },
-  sideHero: { width: '46%', marginRight: -RADII.sheet },
-  sidePanel: {
-    borderTopLeftRadius: RADII.sheet,
-    borderBottomLeftRadius: RADII.sheet,
-    overflow: 'hidden',
-  },
-  lowerPanel: {
+  panel: {
     marginTop: -RADII.sheet,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
@@ -95,12 +93,14 @@ const styles = StyleSheet.create({
     paddingBottom: FOOTER_FADE_HEIGHT,
     gap: SPACING.cardGap,
   },
+  heroCard: { flexGrow: 1, borderRadius: RADII.card, overflow: 'hidden' },
   toolbar: {
     position: 'absolute',
-    width: '100%',
+    left: 0,
+    right: 0,
     justifyContent: 'space-between',
-    paddingRight: 16,
+    paddingHorizontal: TOOLBAR_MARGIN,
+    paddingTop: 10,
     pointerEvents: 'box-none',
   },
-  sideToolbar: { width: '46%', paddingRight: RADII.sheet + 16 },
 });

@@ -85,5 +85,5 @@ export function PressableRow(
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingHorizontal: 14, paddingVertical: 4 },
   content: { flex: 1, flexWrap: 'wrap', columnGap: 10 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 112, paddingVertical: 3 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 90, paddingVertical: 3 },
 });

@@ -11,8 +11,8 @@ import { smoothValue } from './smoothing';
 import { computeFocalLength, getOrientation } from './viewpoint';
 
 const LENSES = {
-  landscape: { horizontalFieldDeg: 90, centerYRatio: 0.47 },
-  portrait: { horizontalFieldDeg: 64, centerYRatio: 0.48 },
+  landscape: { horizontalFieldDeg: 90, centerYRatio: 0.45 },
+  portrait: { horizontalFieldDeg: 64, centerYRatio: 0.55 },
 };
 const PITCH_RAD = 6 * RAD_PER_DEG;
 const NEAR_PLANE_M = 0.12;
@@ -48,7 +48,7 @@ export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
       nearM: NEAR_PLANE_M,
       focalLength: computeFocalLength(viewSize, lens.horizontalFieldDeg),
       centerX: freeArea.left + freeArea.width / 2,
-      centerY: viewSize.height * lens.centerYRatio,
+      centerY: freeArea.top + freeArea.height * lens.centerYRatio,
     };
   };
 }

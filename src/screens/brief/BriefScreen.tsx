@@ -16,6 +16,7 @@ import { Dropdown } from '../../ui/Dropdown';
 import { ButtonRow } from '../../ui/Footer';
 import { HeroLayout } from '../../ui/HeroLayout';
 import { IconButton } from '../../ui/IconButton';
+import { useIsLandscape } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
@@ -38,6 +39,7 @@ function Brief({ course }: { course: CatalogCourse }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const navigation = useStackNavigation();
+  const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
   const difficultyChoice = useDifficultyChoice();
   const difficulty = difficultyChoice.value;
@@ -83,7 +85,7 @@ function Brief({ course }: { course: CatalogCourse }): ReactElement {
       }
       footer={footer}
     >
-      {isFocused && <StatusBar style="dark" />}
+      {isFocused && !isLandscape && <StatusBar style="dark" />}
       <Row gap={14}>
         <CourseSign course={course} size={54} />
         <View style={styles.titles}>

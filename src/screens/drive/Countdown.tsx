@@ -32,12 +32,12 @@ function Digit({ value }: { value: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', alignItems: 'center', paddingTop: 24, pointerEvents: 'none' },
+  area: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
   sign: {
-    width: 100,
-    height: 100,
-    borderRadius: 50,
-    borderWidth: 10,
+    width: 88,
+    height: 88,
+    borderRadius: 44,
+    borderWidth: 9,
     borderColor: COLORS.red,
     backgroundColor: COLORS.white,
     boxShadow: `0 0 0 3px white, ${FLOATING_SHADOW}`,

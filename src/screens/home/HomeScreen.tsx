@@ -1,7 +1,7 @@
 import StarIcon from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useDifficultyChoice } from '../../components/useDifficultyChoice';
 import type { Difficulty } from '../../core/course/difficulty';
@@ -25,10 +25,13 @@ import { RecommendationCard } from './RecommendationCard';
 
 /** The scroll offset at which the difficulty selector has moved under the header. */
 const COLLAPSE_OFFSET = 44;
+/** A narrower header has no room for both the difficulty and the star total. */
+const MIN_FULL_HEADER_WIDTH = 360;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const margin = useScreenMargin();
+  const hasRoomForBoth = useWindowDimensions().width >= MIN_FULL_HEADER_WIDTH;
   const difficultyChoice = useDifficultyChoice();
   const ownsMasterPack = useOwnsMasterPack();
   const query = useProgress();
@@ -47,7 +50,9 @@ export function HomeScreen(): ReactElement {
       accessory={
         <>
           {isCollapsed && <Dropdown {...difficultyChoice} />}
-          <StarTotal progress={query.data} difficulty={difficultyChoice.value} />
+          {(!isCollapsed || hasRoomForBoth) && (
+            <StarTotal progress={query.data} difficulty={difficultyChoice.value} />
+          )}
         </>
       }
     >

@@ -34,7 +34,7 @@ export function DemonstrationReplay({ context }: { context: CourseContext }): Re
   return (
     <ReplayPlayer
       course={course}
-      title={`${t(`courses.${course.id}.name`)} • ${t('replay.demonstration')}`}
+      title={t(`courses.${course.id}.name`)}
       recording={demonstration.recording}
       ghostRecording={null}
       markers={markers}

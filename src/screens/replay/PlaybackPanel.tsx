@@ -28,6 +28,7 @@ const PREVIOUS_MARKER_MARGIN_SEC = 0.5;
 
 interface PlaybackPanelProps extends MarkerListProps {
   readonly title: string;
+  readonly showsMarkerList: boolean;
   readonly onPractice?: (timeSec: number) => void;
 }
 
@@ -36,6 +37,7 @@ export function PlaybackPanel({
   playback,
   markers,
   activeIndex,
+  showsMarkerList,
   onPractice,
 }: PlaybackPanelProps): ReactElement {
   const { t } = useTranslation();
@@ -94,7 +96,9 @@ export function PlaybackPanel({
           onChange={(value) => playback.store.setState({ rate: value })}
         />
       </Row>
-      <MarkerList playback={playback} markers={markers} activeIndex={activeIndex} />
+      {showsMarkerList && (
+        <MarkerList playback={playback} markers={markers} activeIndex={activeIndex} />
+      )}
       {onPractice && (
         <View>
           <Button

@@ -137,6 +137,7 @@ export function ReplayPlayer({
             playback={playback}
             markers={markers}
             activeIndex={activeIndex}
+            showsMarkerList={replayLayout.showsMarkerList || onPractice === undefined}
             onPractice={onPractice}
           />
         </View>

@@ -7,7 +7,9 @@ import type { Size } from '../../ui/layout';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
 
 const SIDE_PANEL_WIDTH = 300;
-const MAX_PANEL_HEIGHT = 320;
+const PANEL_HEIGHT = 296;
+const COMPACT_PANEL_HEIGHT = 216;
+const MIN_SCREEN_HEIGHT_FOR_LIST = 700;
 export const TELEMETRY_HEIGHT = 52;
 const GAP = 10;
 
@@ -17,6 +19,8 @@ interface ReplayLayout extends ViewLayout {
   /** Keeps the controls over the scene clear of the notch and the panel. */
   readonly scenePadding: ViewStyle;
   readonly panelStyle: ViewStyle;
+  /** A short screen has room for the marker list or the practice button, not for both. */
+  readonly showsMarkerList: boolean;
 }
 
 export function computeReplayLayout(
@@ -25,8 +29,9 @@ export function computeReplayLayout(
   captionHeight: number,
 ): ReplayLayout {
   const isLandscape = width > height;
+  const showsMarkerList = isLandscape || height >= MIN_SCREEN_HEIGHT_FOR_LIST;
   const panelWidth = SIDE_PANEL_WIDTH + insets.right;
-  const panelHeight = Math.min(MAX_PANEL_HEIGHT, height * 0.42) + insets.bottom;
+  const panelHeight = (showsMarkerList ? PANEL_HEIGHT : COMPACT_PANEL_HEIGHT) + insets.bottom;
   const visibleWidth = isLandscape ? width - panelWidth : width;
   const visibleHeight = isLandscape ? height - insets.bottom : height - panelHeight;
   const sceneSize = isLandscape
@@ -38,6 +43,7 @@ export function computeReplayLayout(
   const top = insets.top + MIN_TOUCH_SIZE + captionHeight + 2 * GAP;
   const bottom = visibleHeight - TELEMETRY_HEIGHT - 2 * GAP;
   return {
+    showsMarkerList,
     sceneSize,
     scenePadding: {
       paddingTop: insets.top + GAP,

@@ -7,6 +7,7 @@ import { useRunSelector } from '../../state/run/useRun';
 import { Footer, FOOTER_FADE_HEIGHT } from '../../ui/Footer';
 import { layout, useIsLandscape, useScreenMargin } from '../../ui/layout';
 import { SPACING, useTheme } from '../../ui/theme';
+import { TwoColumns } from '../../ui/TwoColumns';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { useReturnToCourses } from '../routes';
 import { useBackButton } from '../useBackButton';
@@ -27,7 +28,7 @@ function Result({ result }: { result: RunResult }): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const portraitMargin = useScreenMargin();
+  const paddingHorizontal = useScreenMargin();
   const returnToCourses = useReturnToCourses();
   const { attempt, run } = result;
   const isScored = run.practice === null && !run.context.course.freeDrive;
@@ -54,56 +55,30 @@ function Result({ result }: { result: RunResult }): ReactElement {
       {isScored && !isCompleted && <SubScoreSummary attempt={attempt} />}
     </>
   );
-  const screenStyle = { backgroundColor: theme.background, paddingTop: insets.top };
-
-  if (isLandscape) {
-    return (
-      <View
-        testID="result"
-        style={[
-          styles.columns,
-          screenStyle,
-          { paddingHorizontal: Math.max(insets.left, insets.right, 12) },
-        ]}
-      >
-        <View style={styles.column}>
-          <ScrollView contentContainerStyle={[styles.content, styles.columnPadding]}>
-            {header}
-          </ScrollView>
-          <Footer style={styles.columnPadding}>
-            <ResultActions result={result} />
-          </Footer>
-        </View>
-        <ScrollView
-          style={styles.column}
-          contentContainerStyle={[
-            styles.content,
-            styles.columnPadding,
-            { paddingBottom: insets.bottom + 14 },
-          ]}
-        >
-          {details}
-        </ScrollView>
-      </View>
-    );
-  }
+  const actions = <ResultActions result={result} />;
 
   return (
-    <View testID="result" style={[layout.fill, screenStyle]}>
-      <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: portraitMargin }]}>
-        {header}
-        {details}
-      </ScrollView>
-      <Footer style={{ paddingHorizontal: portraitMargin }}>
-        <ResultActions result={result} />
-      </Footer>
+    <View testID="result" style={[layout.fill, { backgroundColor: theme.background }]}>
+      {isLandscape ? (
+        <TwoColumns footer={actions} details={details}>
+          {header}
+        </TwoColumns>
+      ) : (
+        <>
+          <ScrollView
+            style={{ marginTop: insets.top }}
+            contentContainerStyle={[styles.content, { paddingHorizontal }]}
+          >
+            {header}
+            {details}
+          </ScrollView>
+          <Footer style={{ paddingHorizontal }}>{actions}</Footer>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.cardGap, paddingTop: 12, paddingBottom: FOOTER_FADE_HEIGHT },
-  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  column: { flex: 1, maxWidth: 480 },
-  columnPadding: { paddingHorizontal: 8 },
 });

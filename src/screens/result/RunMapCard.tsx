@@ -68,6 +68,7 @@ export const RunMapCard = memo(function RunMapCard({
 
   return (
     <Card style={styles.card}>
+      {attempt.status === 'completed' && <ParkingReport context={run.context} pose={finalPose} />}
       <View style={firstHit ? styles.contactMap : styles.routeMap}>
         <CourseMap
           course={course}
@@ -83,7 +84,6 @@ export const RunMapCard = memo(function RunMapCard({
       <Row style={styles.legend}>
         <LegendEntry line={drivenLine} label={t('result.yourPath')} />
         {idealLine && <LegendEntry line={idealLine} label={t('result.idealPath')} />}
-        {attempt.status === 'completed' && <ParkingReport context={run.context} pose={finalPose} />}
       </Row>
     </Card>
   );
@@ -169,10 +169,10 @@ function ParkingReport({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  routeMap: { aspectRatio: 2.3 },
-  contactMap: { aspectRatio: 1.7 },
+  routeMap: { aspectRatio: 2.5 },
+  contactMap: { aspectRatio: 1.9 },
   legend: { flexWrap: 'wrap', justifyContent: 'center', columnGap: 18, rowGap: 4, padding: 9 },
-  parkingReport: { width: '100%', justifyContent: 'center' },
+  parkingReport: { justifyContent: 'center', padding: 8 },
   callout: {
     position: 'absolute',
     width: CALLOUT_WIDTH,

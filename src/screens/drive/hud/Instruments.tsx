@@ -53,7 +53,7 @@ function Readout({
 }: PropsWithChildren<{ label: string; isFirst?: boolean }>): ReactElement {
   return (
     <View accessible style={[styles.readout, !isFirst && styles.divider]}>
-      <Row gap={5}>{children}</Row>
+      <Row gap={4}>{children}</Row>
       <Text preset="small" color={COLORS.hudLabel} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
@@ -76,7 +76,7 @@ function TimerValue(): ReactElement {
 function SpeedValue(): ReactElement {
   const { formatSpeed } = useFormatters();
   return (
-    <Text testID="hud-speed" preset="counter">
+    <Text testID="hud-speed" preset="counter" style={styles.speed}>
       {useHud(({ state }) => formatSpeed(getSpeedKmh(state.vehicle)))}
     </Text>
   );
@@ -116,7 +116,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     borderRadius: RADII.card,
   },
-  readout: { flexGrow: 1, flexShrink: 1, minWidth: 56, alignItems: 'center', paddingHorizontal: 2 },
+  readout: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: 1 },
+  // Two digits wide, so that the other readouts stay where they are.
+  speed: { minWidth: 28, textAlign: 'right' },
   divider: { borderLeftWidth: 1, borderColor: COLORS.hudBorder },
   timeBar: { height: 3, marginTop: 4, marginHorizontal: 14 },
 });
