@@ -8,11 +8,8 @@ import { diagnoseEndedRun } from '../../test/guidance/endedRun';
 import { createRandom } from '../../test/guidance/random';
 import { driveByCues } from '../../test/guidance/simulatedLearner';
 import { getEndTimeSec, sampleRecording } from '../core/replay/recording';
-import { createInitialState, getRunTimeSec } from '../core/simulation/simulationState';
-import { TICKS_PER_SEC } from '../core/simulation/tick';
-import { getLightPhase } from '../core/simulation/trafficLights';
 import { recordDemonstration } from './demonstration';
-import { createSnapshot, extendTimeLimit, findPracticeTimeSec } from './snapshot';
+import { createSnapshot, findPracticeTimeSec } from './snapshot';
 
 function demonstrateCourse(courseId: string) {
   const context = createContext(courseId);
@@ -62,27 +59,6 @@ describe('createSnapshot', () => {
     const { finalState } = driveByCues(lights.context, createRandom(1), { initialState });
 
     expect(isCleanCompletion(finalState)).toBe(true);
-  });
-});
-
-describe('extendTimeLimit', () => {
-  const context = createContext('traffic-lights');
-  const rewindTimeSec = (timeSec: number): number =>
-    getRunTimeSec(
-      extendTimeLimit(context, {
-        ...createInitialState(context),
-        tickCount: timeSec * TICKS_PER_SEC,
-      }),
-    );
-
-  test('rewinds to at most the target time', () => {
-    expect(rewindTimeSec(230)).toBeLessThanOrEqual(context.course.targetTimeSec.easy);
-  });
-
-  test.each([215, 222, 230])('keeps the light phase of %d s', (timeSec) => {
-    const [light] = context.course.lights;
-
-    expect(getLightPhase(light, rewindTimeSec(timeSec))).toBe(getLightPhase(light, timeSec));
   });
 });
 

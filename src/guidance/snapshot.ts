@@ -1,14 +1,13 @@
 import type { Diagnosis, Fault } from '../core/attempt/diagnosis';
 import { measureDistanceM } from '../core/geometry/point';
 import { getEndTimeSec, readReplayFrame, type Recording } from '../core/replay/recording';
+import { INITIAL_DETECTORS } from '../core/simulation/detectEvents';
 import {
   createInitialState,
-  getRunTimeSec,
   type SimulationContext,
   type SimulationState,
 } from '../core/simulation/simulationState';
 import { TICKS_PER_SEC } from '../core/simulation/tick';
-import { CYCLE_DURATION_SEC } from '../core/simulation/trafficLights';
 import { restoreRouteProgress } from './routeProgress';
 import { findFrameIndex, getFrameTimeSec, sampleTrace } from './trace';
 
@@ -43,28 +42,19 @@ export function createSnapshot(
   const frameIndex = findFrameIndex(recording, runTimeSec);
   const vehicle = { ...readReplayFrame(recording, frameIndex), speedMps: 0, throttle: 0, brake: 0 };
   const tickCount = Math.round(getFrameTimeSec(recording, frameIndex) * TICKS_PER_SEC);
-  return extendTimeLimit(context, {
+  return {
     ...createInitialState(context, vehicle),
     tickCount,
     // Run time advances only once the odometer is above 0, and a red light has to turn green.
     odometerM: tickCount === 0 ? 0 : measureDistanceM(context.course.spawn, vehicle.pose),
     progress: restoreRouteProgress(context.course, recording, runTimeSec),
-  });
+  };
 }
 
-/**
- * Rewinds the run time to at most the course's target time, which leaves two thirds of the time
- * limit. It rewinds by whole light cycles, so every light keeps its phase.
- */
-export function extendTimeLimit(
-  { course, difficulty }: SimulationContext,
-  state: SimulationState,
-): SimulationState {
-  const excessSec =
-    getRunTimeSec(state) - Math.max(course.targetTimeSec[difficulty], CYCLE_DURATION_SEC);
-  if (course.freeDrive || excessSec <= 0) return state;
-  const cycleCount = Math.ceil(excessSec / CYCLE_DURATION_SEC);
-  return { ...state, tickCount: state.tickCount - cycleCount * CYCLE_DURATION_SEC * TICKS_PER_SEC };
+/** Returns `state` with the car standing and no events, as the start of a recovery path. */
+export function createStoppedState(state: SimulationState): SimulationState {
+  const vehicle = { ...state.vehicle, speedMps: 0, throttle: 0 };
+  return { ...state, vehicle, detectors: INITIAL_DETECTORS, events: [], outcome: null };
 }
 
 /**

@@ -1,10 +1,9 @@
 import { getEndTimeSec, type Recording } from '../../src/core/replay/recording';
-import { INITIAL_DETECTORS } from '../../src/core/simulation/detectEvents';
 import type { SimulationContext, SimulationState } from '../../src/core/simulation/simulationState';
 import { computeThrottleForSpeed } from '../../src/core/vehicle/pedals';
 import type { Gear } from '../../src/core/vehicle/vehicleState';
 import { recordDemonstration } from '../../src/guidance/demonstration';
-import { createSnapshot, extendTimeLimit } from '../../src/guidance/snapshot';
+import { createSnapshot, createStoppedState } from '../../src/guidance/snapshot';
 import { driveRun, hasContact, runGenerator } from './drive';
 import type { Random } from './random';
 
@@ -44,24 +43,8 @@ function sampleRandomState(
       initialState: state,
       shouldStop: (current) => hasContact(current) || current.odometerM >= endOdometerM,
     });
-    state = createStoppedState(context, finalState);
+    // The time limit ends a trial that makes no progress, so each one gets all of it.
+    state = { ...createStoppedState(finalState), tickCount: 0 };
   }
   return state;
-}
-
-/**
- * Resets the detectors too, so that even a contact with the obstacle that the car touches counts.
- */
-export function createStoppedState(
-  context: SimulationContext,
-  state: SimulationState,
-): SimulationState {
-  const vehicle = { ...state.vehicle, speedMps: 0, throttle: 0 };
-  return extendTimeLimit(context, {
-    ...state,
-    vehicle,
-    detectors: INITIAL_DETECTORS,
-    events: [],
-    outcome: null,
-  });
 }

@@ -4,7 +4,6 @@ import type { FailReason, RunOutcome, SimulationContext } from './simulationStat
 import { TICKS_PER_SEC } from './tick';
 
 export const GOAL_WAIT_TICK_COUNT = 2 * TICKS_PER_SEC;
-const TIME_LIMIT_FACTOR = 3;
 
 interface OutcomeInput {
   readonly timeSec: number;
@@ -23,7 +22,7 @@ export function findOutcome(context: SimulationContext, input: OutcomeInput): Ru
 }
 
 function findFailReason(
-  { course, difficulty }: SimulationContext,
+  { difficulty, timeLimitSec }: SimulationContext,
   { timeSec, events, hasNewEvents }: OutcomeInput,
 ): FailReason | null {
   if (hasNewEvents) {
@@ -31,5 +30,5 @@ function findFailReason(
     if (countEvents(events, 'curbHit') >= rules.curbHitLimit) return 'curb contact';
     if (rules.failsOnRedLight && countEvents(events, 'redLight') > 0) return 'red light';
   }
-  return timeSec > TIME_LIMIT_FACTOR * course.targetTimeSec[difficulty] ? 'time limit' : null;
+  return timeSec > timeLimitSec ? 'time limit' : null;
 }

@@ -14,6 +14,7 @@ import { TICKS_PER_SEC } from './tick';
 
 /** Obstacles at this clearance or more are not tracked. */
 export const PROXIMITY_RANGE_M = 0.5;
+const TIME_LIMIT_FACTOR = 3;
 
 export type FailReason = 'curb contact' | 'red light' | 'time limit';
 
@@ -26,6 +27,7 @@ export interface SimulationContext {
   readonly course: Course;
   readonly difficulty: Difficulty;
   readonly obstacleIndex: ObstacleIndex;
+  readonly timeLimitSec: number;
 }
 
 /** Immutable plain data, so any state can serve as a snapshot. */
@@ -46,7 +48,12 @@ export interface SimulationState {
 }
 
 export function createSimulationContext(course: Course, difficulty: Difficulty): SimulationContext {
-  return { course, difficulty, obstacleIndex: createObstacleIndex(listObstacleEdges(course)) };
+  return {
+    course,
+    difficulty,
+    obstacleIndex: createObstacleIndex(listObstacleEdges(course)),
+    timeLimitSec: TIME_LIMIT_FACTOR * course.targetTimeSec[difficulty],
+  };
 }
 
 export function createInitialState(

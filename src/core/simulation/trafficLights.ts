@@ -5,7 +5,7 @@ import { FRONT_BUMPER_FORWARD_M } from '../vehicle/dimensions';
 export type LightPhase = 'green' | 'amber' | 'red';
 
 export const PHASE_DURATION_SEC: Record<LightPhase, number> = { green: 10, amber: 4, red: 8 };
-export const CYCLE_DURATION_SEC =
+const CYCLE_DURATION_SEC =
   PHASE_DURATION_SEC.green + PHASE_DURATION_SEC.amber + PHASE_DURATION_SEC.red;
 const APPROACH_RANGE_M = 40;
 const FRONT_BUMPER = { forwardM: FRONT_BUMPER_FORWARD_M, leftM: 0 };

@@ -9,19 +9,19 @@ import {
   runGenerator,
 } from '../../../test/guidance/drive';
 import { createRandom } from '../../../test/guidance/random';
-import { createStoppedState } from '../../../test/guidance/randomDriving';
 import { driveByCues } from '../../../test/guidance/simulatedLearner';
 import { runRecoveryTrials } from '../../../test/guidance/trials';
 import { createInitialState, createSimulationContext } from '../../core/simulation/simulationState';
 import { createPose } from '../../courses/builder/coordinates';
 import { createParkedCar } from '../../courses/builder/obstacles';
+import { createStoppedState } from '../snapshot';
 import { planRecoveryPath } from './planRecoveryPath';
 
 const LATE_CRANK_TURN = '7@0 5.83@540';
 
 function planAfterScript(courseId: string, script: string) {
   const context = createContext(courseId);
-  const state = createStoppedState(context, driveScript(context, script).finalState);
+  const state = createStoppedState(driveScript(context, script).finalState);
   const path = runGenerator(planRecoveryPath(context, state));
   assert(path !== null);
   return { context, state, path };

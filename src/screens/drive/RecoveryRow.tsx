@@ -5,7 +5,7 @@ import { useEffect, useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { planRecoveryPath } from '../../guidance/planner/planRecoveryPath';
-import { extendTimeLimit } from '../../guidance/snapshot';
+import { createStoppedState } from '../../guidance/snapshot';
 import type { Practice } from '../../state/run/run';
 import { useRunActor } from '../../state/run/useRun';
 import { runInSlices } from '../../state/runInSlices';
@@ -30,12 +30,7 @@ export function RecoveryRow(): ReactElement {
     throwOnError: true,
     structuralSharing: false,
     async queryFn({ signal }): Promise<Practice | null> {
-      const state = loop.getState();
-      const snapshot = extendTimeLimit(context, {
-        ...state,
-        vehicle: { ...state.vehicle, speedMps: 0 },
-        events: [],
-      });
+      const snapshot = createStoppedState(loop.getState());
       const recoveryPath = await runInSlices(planRecoveryPath(context, snapshot), signal);
       return recoveryPath && { snapshot, recoveryPath };
     },

@@ -15,16 +15,18 @@ import { useAdvice } from '../../components/useAdvice';
 import { useFormatters } from '../../components/useFormatters';
 import type { Attempt } from '../../core/attempt/attempt';
 import type { Diagnosis } from '../../core/attempt/diagnosis';
-import type { Recording } from '../../core/replay/recording';
+import { getEndTimeSec, type Recording } from '../../core/replay/recording';
 import type { RunEvent } from '../../core/simulation/runEvent';
 import { recordCounterfactualRun } from '../../guidance/diagnosis/counterfactualRun';
-import { createSnapshot } from '../../guidance/snapshot';
+import { createSnapshot, findPracticeTimeSec } from '../../guidance/snapshot';
 import { loadCourseContext } from '../../state/courseContext';
 import { PlateBadge, type IconGlyph } from '../../ui/Icon';
 import type { PlateColor } from '../../ui/theme';
 import { useStartRun } from '../useStartRun';
 import { Caption } from './Caption';
 import { ReplayPlayer } from './ReplayPlayer';
+
+const END_MARGIN_SEC = 0.5;
 
 const EVENT_BADGES: Record<RunEvent['type'], { icon: IconGlyph; color: PlateColor }> = {
   curbHit: { icon: TriangleAlertIcon, color: 'red' },
@@ -59,6 +61,13 @@ export function AttemptReplay({
     detail: describeEvent(t, formatters, event),
   }));
 
+  function startPractice(timeSec: number): void {
+    // From the last frames there is nothing left to drive, so practice starts before the mistake.
+    const isAtEnd = timeSec > getEndTimeSec(recording) - END_MARGIN_SEC;
+    const startTimeSec = isAtEnd ? findPracticeTimeSec(recording, diagnosis) : timeSec;
+    startRun({ snapshot: createSnapshot(context, recording, startTimeSec), recoveryPath: null });
+  }
+
   return (
     <ReplayPlayer
       course={context.course}
@@ -67,9 +76,7 @@ export function AttemptReplay({
       ghostRecording={ghostRecording}
       markers={markers}
       renderCaption={() => diagnosis && ghostRecording && <GhostCaption diagnosis={diagnosis} />}
-      onPractice={(timeSec) =>
-        startRun({ snapshot: createSnapshot(context, recording, timeSec), recoveryPath: null })
-      }
+      onPractice={startPractice}
     />
   );
 }

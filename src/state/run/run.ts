@@ -8,7 +8,7 @@ import type { SimulationState } from '../../core/simulation/simulationState';
 import { diagnoseRun } from '../../guidance/diagnosis/diagnoseRun';
 import type { CourseContext } from '../courseContext';
 
-/** How a practice run begins. It earns no stars and is not stored. */
+/** How a practice run begins. It has no time limit, earns no stars and is not stored. */
 export interface Practice {
   readonly snapshot: SimulationState;
   readonly recoveryPath: DrivePath | null;
@@ -25,7 +25,10 @@ export interface Run {
 export function createRun(context: CourseContext, practice: Practice | null): Run {
   return {
     context,
-    loop: createRunLoop(context, practice?.snapshot),
+    loop:
+      practice === null
+        ? createRunLoop(context)
+        : createRunLoop({ ...context, timeLimitSec: Infinity }, practice.snapshot),
     startedAt: new Date().toISOString(),
     practice,
   };
@@ -67,10 +70,12 @@ export function createRunResult(run: Run, options: AttemptOptions): RunResult {
   const outcome = state.outcome ?? { status: 'completed', failReason: null };
   const summary = summarizeRun(run.context, { ...state, outcome });
   const recording = run.loop.getRecording();
+  // Practice has no points to lose, and a recovery path needs extra corrections.
+  const isCleanPractice = run.practice !== null && summary.curbHits + summary.redLightRuns === 0;
   const attempt: Attempt = {
     ...createAttempt(run, summary, options),
     ...(run.practice === null ? {} : ZERO_SCORE),
-    diagnosis: diagnoseRun(run.context, recording, summary),
+    diagnosis: isCleanPractice ? null : diagnoseRun(run.context, recording, summary),
     replayId: options.generateId(),
   };
   return { run, attempt, recording };
