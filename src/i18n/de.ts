@@ -195,7 +195,7 @@ export const de: Translation = {
   tutorial: {
     title: 'Zwei Daumen, keine Eile',
     note: 'Probier alles aus. Das Auto fährt noch nicht.',
-    wheel: { title: 'Zum Lenken kreisen', body: 'Dreh den gelben Streifen zur grünen Marke.' },
+    wheel: { title: 'Zum Lenken kreisen', body: 'Auf Leicht zeigt die grüne Marke, wohin.' },
     accelerator: {
       title: 'Gas halten zum Fahren',
       body: 'Unten ist Schritttempo. Nach oben wird es schneller.',

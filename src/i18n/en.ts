@@ -192,7 +192,7 @@ export const en = {
     note: 'Try them now. The car won’t move yet.',
     wheel: {
       title: 'Circle the wheel to steer',
-      body: 'Bring its yellow stripe to the green mark.',
+      body: 'On Easy, aim its stripe at the green mark.',
     },
     accelerator: {
       title: 'Hold Go to move',

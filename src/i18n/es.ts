@@ -201,7 +201,7 @@ export const es: Translation = {
     note: 'Prueba los mandos. El coche aún no se mueve.',
     wheel: {
       title: 'Gira el volante en círculo',
-      body: 'Lleva la franja amarilla a la marca verde.',
+      body: 'En Fácil, lleva la franja a la marca verde.',
     },
     accelerator: {
       title: 'Mantén el acelerador',

@@ -182,7 +182,7 @@ export const ja: Translation = {
   tutorial: {
     title: '親指2本で、あせらずに',
     note: '操作を試せます。車はまだ動きません。',
-    wheel: { title: '円を描いてハンドル操作', body: '黄色の帯を緑の印に合わせます。' },
+    wheel: { title: '円を描いてハンドル操作', body: '初級では黄色の帯を緑の印に合わせます。' },
     accelerator: {
       title: '「進む」を押し続ける',
       body: '下のほうは徐行、上にずらすと加速します。',

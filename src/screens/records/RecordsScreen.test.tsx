@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   createFakeServices,
   launchApp,
   pressControl,
-  pressTwice,
   renderApp,
 } from '../../../test/renderApp';
 
@@ -41,15 +41,27 @@ test('a cleared course shows its empty state', async () => {
   expect(screen.getByText('No runs of this course on Hard yet.')).toBeOnTheScreen();
 });
 
-test('a double tap on Delete, reached by the accessibility action, deletes one attempt', async () => {
+async function deleteFirstRow() {
   await launchApp('history', 'records');
   fireEvent(screen.getAllByTestId('attempt-row')[0], 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
+  await pressControl('Delete run');
+}
 
-  await pressTwice('Delete run');
+test('the accessibility action of a row deletes its attempt', async () => {
+  await deleteFirstRow();
 
   expect(screen.getByText('5 runs')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on Delete does not open the next row', async () => {
+  await deleteFirstRow();
+
+  fireEvent.press(screen.getAllByTestId('attempt-row')[0]);
+  await advanceTime();
+
+  expect(screen.queryByTestId('replay')).toBeNull();
 });
 
 test('a failed deletion is reported', async () => {

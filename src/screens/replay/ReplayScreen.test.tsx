@@ -31,9 +31,14 @@ test('practice begins at the present frame of the replay', async () => {
   expect(screen.getByTestId('hud-timer')).toHaveTextContent('0:07');
 });
 
-test('a damaged replay is reported, and its attempt stays', async () => {
+test('a damaged replay is reported', async () => {
   await openLatestReplay('damaged-replays');
+
   expect(screen.getByText('This replay can’t be played')).toBeOnTheScreen();
+});
+
+test('the attempt of a damaged replay stays', async () => {
+  await openLatestReplay('damaged-replays');
 
   await pressControl('Back');
 

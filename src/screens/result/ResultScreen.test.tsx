@@ -26,7 +26,7 @@ test('the coach names the part of the car that touched', async () => {
   );
 });
 
-test('a double tap on Retry starts one run, without a countdown', async () => {
+test('a double tap on Retry stays in Drive, where the car moves without a countdown', async () => {
   const { connection } = await failRun();
 
   await pressTwice('Retry');
@@ -38,13 +38,22 @@ test('a double tap on Retry starts one run, without a countdown', async () => {
   ]);
 });
 
-test('a practice run is marked and not stored', async () => {
-  const { connection } = await failRun();
-
+async function failPracticeRun() {
+  const services = await failRun();
   await pressControl('Practise from just before');
   await driveIntoCurb();
+  return services;
+}
+
+test('the result of a practice run is marked', async () => {
+  await failPracticeRun();
 
   expect(screen.getByText('No stars, and no record kept')).toBeOnTheScreen();
+});
+
+test('a practice run is not stored', async () => {
+  const { connection } = await failPracticeRun();
+
   expect(await connection.executeSql(SELECT_STATUSES)).toHaveLength(1);
 });
 

@@ -13,27 +13,28 @@ test('a language takes effect at once', async () => {
   expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
 });
 
-test('every control stores its setting', async () => {
+const moveSlider = (name, value) =>
+  fireEvent(screen.getByTestId(`${name}-slider`), 'valueChange', value);
+
+test.each([
+  ['units', 'mph', () => pressControl('mph', 'radio')],
+  ['trafficSide', 'left', () => pressControl('Left', 'radio')],
+  ['leftHanded', true, () => pressControl('Left-handed controls', 'switch')],
+  ['ghostLines', false, () => pressControl('Rear-wheel lines', 'switch')],
+  ['haptics', false, () => pressControl('Haptics', 'switch')],
+  ['steerSensitivity', 1.3, () => moveSlider('steerSensitivity', 1.29999995)],
+  ['volume', 0, () => moveSlider('volume', 0)],
+])('the control of %s stores %s', async (name, expectedValue, operateControl) => {
   const { connection } = await launchApp('accepted', 'settings');
 
-  await pressControl('mph', 'radio');
-  await pressControl('Left', 'radio');
-  for (const name of ['Left-handed controls', 'Rear-wheel lines', 'Haptics'])
-    await pressControl(name, 'switch');
-  fireEvent(screen.getByTestId('steerSensitivity-slider'), 'valueChange', 1.29999995);
-  fireEvent(screen.getByTestId('volume-slider'), 'valueChange', 0);
+  await operateControl();
   await advanceTime();
 
   const { settings } = await openRepositories(connection);
-  expect(await settings.loadSettings(createDefaultSettings('DE'))).toMatchObject({
-    units: 'mph',
-    trafficSide: 'left',
-    leftHanded: true,
-    ghostLines: false,
-    haptics: false,
-    steerSensitivity: 1.3,
-    volume: 0,
-  });
+  expect(await settings.loadSettings(createDefaultSettings('DE'))).toHaveProperty(
+    name,
+    expectedValue,
+  );
 });
 
 test('a stored language applies at launch', async () => {
