@@ -1,20 +1,25 @@
 const { transform } = require('jest-expo/jest-preset');
 
-const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
-const transformIgnorePatterns = [
-  '/node_modules/(?![^/]*(react-native|expo|navigation|gifted-charts)|three|arktype|flatbush|flatqueue|p-limit|p-timeout|yocto-queue|react-error-boundary)',
-];
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const NATIVE_PACKAGES = '[^/]*(react-native|expo|navigation|gifted-charts)';
+const ES_MODULE_PACKAGES =
+  '(three|arktype|flatbush|flatqueue|p-limit|p-timeout|yocto-queue|react-error-boundary)/';
 
-function createTransform(platform) {
+function createTransformOptions(platform) {
+  const [babelTransformer, babelOptions] = transform[SOURCE_PATTERN];
   const caller = { ...babelOptions.caller, platform };
   return {
-    '\\.[jt]sx?$': [transformer, { ...babelOptions, caller }],
-    '\\.mjs$': [transformer, babelOptions],
+    transform: {
+      [`/node_modules/${ES_MODULE_PACKAGES}.*\\.js$|\\.mjs$`]: './test/esbuildTransformer.js',
+      [SOURCE_PATTERN]: [babelTransformer, { ...babelOptions, caller }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})`],
   };
 }
 
 function createScreenProject(platform) {
   return {
+    ...createTransformOptions(platform),
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
@@ -22,25 +27,27 @@ function createScreenProject(platform) {
     fakeTimers: { enableGlobally: true },
     clearMocks: true,
     // Metro takes this component's source. Its compiled form has lost its worklets.
-    moduleNameMapper: { '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable' },
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.ts'],
-    transform: createTransform(platform),
-    transformIgnorePatterns,
   };
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first test of a screen project also transforms React Native.
+  testTimeout: 300_000,
+  maxWorkers: '100%',
   projects: [
     {
+      ...createTransformOptions('ios'),
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
       // A global lookup is slow in Jest's sandbox, and the simulation calls Math in every tick.
       sandboxInjectedGlobals: ['Math'],
       setupFiles: ['./src/root/configureRuntime.ts'],
-      transform: createTransform('ios'),
-      transformIgnorePatterns,
     },
     createScreenProject('ios'),
     createScreenProject('android'),
