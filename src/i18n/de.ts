@@ -156,6 +156,7 @@ export const de: Translation = {
     },
     lights: { green: 'Grün', amber: 'Gelb', red: 'Rot' },
     practice: 'Training • ohne Sterne',
+    why: 'Warum?',
     holdStill: 'Stehen bleiben',
     goalHints: {
       checkpoint: 'Erst die Strecke abfahren',

@@ -151,11 +151,12 @@ export const en = {
     },
     lights: { green: 'Green', amber: 'Amber', red: 'Red' },
     practice: 'Practice • no stars',
+    why: 'Why?',
     holdStill: 'Hold still',
     goalHints: {
       checkpoint: 'Finish the route first',
       direction: 'Face the other way',
-      heading: 'Straighten up',
+      heading: 'Straighten the car',
       reverseEntry: 'Pull out, then reverse in',
       forward: '{{length}} further forward',
       backward: '{{length}} further back',

@@ -160,6 +160,7 @@ export const es: Translation = {
     },
     lights: { green: 'Verde', amber: 'Ámbar', red: 'Rojo' },
     practice: 'Práctica • sin estrellas',
+    why: '¿Por qué?',
     holdStill: 'No te muevas',
     goalHints: {
       checkpoint: 'Completa antes la ruta',

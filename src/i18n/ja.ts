@@ -143,6 +143,7 @@ export const ja: Translation = {
     },
     lights: { green: '青', amber: '黄', red: '赤' },
     practice: '練習 • 星なし',
+    why: '原因',
     holdStill: 'そのまま停止',
     goalHints: {
       checkpoint: '先に順路を回りましょう',

@@ -10,6 +10,7 @@ import { MAX_LOOK_YAW_RAD, type ScreenRect } from '../../scene/sceneProps';
 import { createAdjustableProps } from '../../ui/accessibility';
 import { hudStyles } from '../../ui/hudStyles';
 import { Icon } from '../../ui/Icon';
+import { layout } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { COLORS } from '../../ui/theme';
@@ -49,7 +50,9 @@ export function LookArea({ rect, yawStore }: LookAreaProps): ReactElement {
         {isTurned && (
           <Row gap={6} style={[hudStyles.panel, styles.hint]}>
             <Icon glyph={EyeIcon} color={COLORS.hudLabel} size={16} />
-            <Text preset="caption">{t('view.faceForward')}</Text>
+            <Text preset="small" style={layout.shrink}>
+              {t('view.faceForward')}
+            </Text>
           </Row>
         )}
       </View>
@@ -58,6 +61,6 @@ export function LookArea({ rect, yawStore }: LookAreaProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', alignItems: 'center', paddingTop: 64 },
-  hint: { paddingHorizontal: 10, paddingVertical: 5 },
+  area: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  hint: { paddingHorizontal: 10, paddingVertical: 5, maxWidth: 108 },
 });

@@ -4,6 +4,7 @@ import { advancePose, toLocalPoint, toWorldPoint, type Pose } from '../geometry/
 import { wrapAngle } from '../geometry/scalar';
 import { RAD_PER_DEG } from '../units';
 import { BODY_CENTER_FORWARD_M, BODY_CORNERS } from '../vehicle/dimensions';
+import type { VehicleState } from '../vehicle/vehicleState';
 import type { RouteProgress } from './routeProgress';
 
 /** This far beyond each end of the goal, and half as far beside it, counts as near. */
@@ -52,14 +53,14 @@ export function findPoseViolation(goal: Goal, pose: Pose): GoalViolation | null 
   return largest.distanceM > 0 ? largest : null;
 }
 
-/** Like `findGoalViolation`, but `null` unless the body's center is in the box or just outside. */
+/** Like `findGoalViolation`, but `null` unless the car stands in the box or just outside. */
 export function findNearGoalViolation(
   course: Course,
   progress: RouteProgress,
-  pose: Pose,
+  { pose, speedMps }: VehicleState,
 ): GoalViolation | null {
   const { goal } = course;
-  if (goal === null) return null;
+  if (goal === null || speedMps !== 0) return null;
   const bodyCenter = advancePose(pose, BODY_CENTER_FORWARD_M, 0);
   const isNear = isPointInBox(bodyCenter, {
     ...goal,

@@ -168,6 +168,15 @@ test.each([
   },
 );
 
+test('the notice of a contact leads to its diagnosis, on a level where the run goes on', async () => {
+  await launchRun('s-curve', { difficulty: 'easy' });
+  await driveIntoCurb();
+
+  await tapDriveButton('diagnosis-button');
+
+  expect(screen.getByTestId('coach-card')).toHaveTextContent(/You turned late/);
+});
+
 test('Finish stores a free drive without a score', async () => {
   const { connection } = await launchRun('free-driving');
   await driveBriefly();

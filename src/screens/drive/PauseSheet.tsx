@@ -1,12 +1,14 @@
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import PlayIcon from 'lucide-react-native/icons/play';
 import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CourseSign } from '../../components/CourseSign';
+import { DiagnosisCard } from '../../components/DiagnosisCard';
 import { formatRunTitle } from '../../components/formatRunTitle';
+import { diagnoseActiveRun } from '../../state/run/diagnoseActiveRun';
 import { useRunActor } from '../../state/run/useRun';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
@@ -26,7 +28,9 @@ export function PauseSheet(): ReactElement {
   const theme = useTheme();
   const runActor = useRunActor();
   const returnToCourses = useReturnToCourses();
-  const { context } = useDriveSession().run;
+  const { run } = useDriveSession();
+  const [diagnosis] = useState(() => diagnoseActiveRun(run));
+  const { context } = run;
   const { course } = context;
 
   return (
@@ -42,6 +46,7 @@ export function PauseSheet(): ReactElement {
           </Text>
         </View>
       </Row>
+      {diagnosis !== null && <DiagnosisCard diagnosis={diagnosis} />}
       <Button
         label={t('pause.resume')}
         icon={PlayIcon}

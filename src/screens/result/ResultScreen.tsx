@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DiagnosisCard } from '../../components/DiagnosisCard';
 import type { RunResult } from '../../state/run/run';
 import { useRunSelector } from '../../state/run/useRun';
 import { Footer, FOOTER_FADE_HEIGHT } from '../../ui/Footer';
@@ -11,7 +12,6 @@ import { TwoColumns } from '../../ui/TwoColumns';
 import { NotFoundScreen } from '../NotFoundScreen';
 import { useReturnToCourses } from '../routes';
 import { useBackButton } from '../useBackButton';
-import { DiagnosisCard } from './DiagnosisCard';
 import { OutcomeHeader } from './OutcomeHeader';
 import { ResultActions } from './ResultActions';
 import { RunMapCard } from './RunMapCard';

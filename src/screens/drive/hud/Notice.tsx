@@ -2,7 +2,7 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { formatEventName } from '../../../components/formatEventName';
@@ -10,17 +10,17 @@ import { useFormatters } from '../../../components/useFormatters';
 import { findNearGoalViolation } from '../../../core/simulation/goal';
 import { GOAL_WAIT_TICK_COUNT } from '../../../core/simulation/outcome';
 import { getRunTimeSec } from '../../../core/simulation/simulationState';
+import { useRunActor } from '../../../state/run/useRun';
 import { useAnnouncement } from '../../../ui/accessibility';
 import { hudStyles } from '../../../ui/hudStyles';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
-import { Row } from '../../../ui/Row';
+import { TapButton } from '../../../ui/TapButton';
 import { Text } from '../../../ui/Text';
-import { COLORS } from '../../../ui/theme';
-import { STEERING_GAUGE_HEIGHT } from '../driveLayout';
+import { COLORS, MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { useDriveSession, useHud } from '../useDriveSession';
 
-const EVENT_NOTICE_SEC = 2.5;
+const EVENT_NOTICE_SEC = 4;
 const RING_RADIUS = 9;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
@@ -36,10 +36,7 @@ export function Notice(): ReactElement | null {
     ),
   );
   const goalHint = useHud(({ state }) => {
-    const violation =
-      state.vehicle.speedMps === 0
-        ? findNearGoalViolation(course, state.progress, state.vehicle.pose)
-        : null;
+    const violation = findNearGoalViolation(course, state.progress, state.vehicle);
     if (violation === null) return null;
     const distanceM = 'distanceM' in violation ? Math.ceil(violation.distanceM * 10) / 10 : 0;
     return t(`drive.goalHints.${violation.kind}`, { length: formatLength(distanceM) });
@@ -53,7 +50,7 @@ export function Notice(): ReactElement | null {
     );
   if (event !== undefined) {
     return (
-      <NoticePanel text={formatEventName(t, event)}>
+      <NoticePanel text={formatEventName(t, event)} hasDiagnosis={event.type === 'curbHit'}>
         <Icon
           glyph={TriangleAlertIcon}
           color={
@@ -66,21 +63,44 @@ export function Notice(): ReactElement | null {
   }
   if (goalHint === null) return null;
   return (
-    <NoticePanel text={goalHint}>
+    <NoticePanel text={goalHint} hasDiagnosis>
       <Icon glyph={FlagIcon} color={COLORS.goal} size={18} />
     </NoticePanel>
   );
 }
 
-function NoticePanel({ text, children }: PropsWithChildren<{ text: string }>): ReactElement {
+interface NoticePanelProps extends PropsWithChildren {
+  readonly text: string;
+  /** Makes the notice a button that opens the pause menu, where the coach explains it. */
+  readonly hasDiagnosis?: boolean;
+}
+
+function NoticePanel({ text, hasDiagnosis = false, children }: NoticePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const runActor = useRunActor();
   useAnnouncement(text);
-  return (
-    <Row gap={7} style={[hudStyles.panel, styles.panel]}>
+  const content = (
+    <>
       {children}
       <Text testID="hud-notice" preset="label" style={layout.shrink}>
         {text}
       </Text>
-    </Row>
+    </>
+  );
+
+  if (!hasDiagnosis) return <View style={[hudStyles.panel, styles.panel]}>{content}</View>;
+  return (
+    <TapButton
+      testID="diagnosis-button"
+      label={`${text}. ${t('drive.why')}`}
+      onPress={() => runActor.send({ type: 'PAUSE' })}
+      style={[hudStyles.panel, styles.panel]}
+    >
+      {content}
+      <Text preset="label" color={COLORS.yellow}>
+        {t('drive.why')}
+      </Text>
+    </TapButton>
   );
 }
 
@@ -103,9 +123,11 @@ function WaitRing(): ReactElement {
 const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
-    minHeight: STEERING_GAUGE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 10,
     borderRadius: 12,
-    pointerEvents: 'none',
   },
 });

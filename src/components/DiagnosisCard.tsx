@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CoachCard } from '../../components/CoachCard';
-import { useAdvice } from '../../components/useAdvice';
-import type { Diagnosis } from '../../core/attempt/diagnosis';
+import type { Diagnosis } from '../core/attempt/diagnosis';
+import { CoachCard } from './CoachCard';
+import { useAdvice } from './useAdvice';
 
 export function DiagnosisCard({ diagnosis }: { diagnosis: Diagnosis }): ReactElement {
   const { t } = useTranslation();
