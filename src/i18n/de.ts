@@ -273,13 +273,13 @@ export const de: Translation = {
     },
     startedClose: {
       name: 'Du hast zu eng angesetzt',
-      advice: 'Lass vor dem Einlenken innen mehr Platz.',
-      measured: 'Lass vor dem Einlenken innen {{length}} mehr Platz.',
+      advice: 'Lass mehr Platz zur Ecke oder zum geparkten Auto.',
+      measured: 'Lass {{length}} mehr Platz zur Ecke oder zum geparkten Auto.',
     },
     startedFar: {
       name: 'Du hast zu weit außen angesetzt',
-      advice: 'Bleib vor dem Einlenken weiter innen.',
-      measured: 'Bleib vor dem Einlenken {{length}} weiter innen.',
+      advice: 'Setz näher an der Ecke oder am geparkten Auto an.',
+      measured: 'Setz {{length}} näher an der Ecke oder am geparkten Auto an.',
     },
     startedWide: {
       name: 'Du warst zu weit vom Bordstein entfernt',
@@ -317,7 +317,7 @@ export const de: Translation = {
     },
     excessiveLock: {
       name: 'Du hast zu stark gelenkt',
-      advice: 'Die Kurve ist sanfter, als sie aussieht. Lenk weniger.',
+      advice: 'Lenk weniger, für einen flacheren Bogen.',
     },
     oppositeLock: {
       name: 'Du hast falsch herum gelenkt',

@@ -277,13 +277,13 @@ export const en = {
     },
     startedClose: {
       name: 'You started too close',
-      advice: 'Leave more room on the inside before you turn.',
-      measured: 'Leave {{length}} more room on the inside before you turn.',
+      advice: 'Leave more room to the corner or parked car.',
+      measured: 'Leave {{length}} more room to the corner or parked car.',
     },
     startedFar: {
       name: 'You started too far out',
-      advice: 'Keep nearer the inside before you turn.',
-      measured: 'Keep {{length}} nearer the inside before you turn.',
+      advice: 'Start closer to the corner or parked car.',
+      measured: 'Start {{length}} closer to the corner or parked car.',
     },
     startedWide: {
       name: 'You started too far from the curb',
@@ -321,7 +321,7 @@ export const en = {
     },
     excessiveLock: {
       name: 'You steered too much',
-      advice: 'This bend is gentler than it looks. Turn the wheel less.',
+      advice: 'Turn the wheel less, for a gentler curve.',
     },
     oppositeLock: {
       name: 'You steered the wrong way',

@@ -286,13 +286,13 @@ export const es: Translation = {
     },
     startedClose: {
       name: 'Empezaste muy cerca',
-      advice: 'Deja más espacio por dentro antes de girar.',
-      measured: 'Deja {{length}} más por dentro antes de girar.',
+      advice: 'Sepárate más de la esquina o del coche aparcado.',
+      measured: 'Sepárate {{length}} más de la esquina o del coche aparcado.',
     },
     startedFar: {
       name: 'Empezaste muy lejos',
-      advice: 'Acércate más al interior antes de girar.',
-      measured: 'Acércate {{length}} al interior antes de girar.',
+      advice: 'Empieza más cerca de la esquina o del coche aparcado.',
+      measured: 'Empieza {{length}} más cerca de la esquina o del coche aparcado.',
     },
     startedWide: {
       name: 'Empezaste lejos del bordillo',
@@ -330,7 +330,7 @@ export const es: Translation = {
     },
     excessiveLock: {
       name: 'Giraste demasiado el volante',
-      advice: 'La curva es más suave de lo que parece. Gira menos.',
+      advice: 'Gira menos, para una curva más suave.',
     },
     oppositeLock: {
       name: 'Giraste al lado contrario',

@@ -263,13 +263,13 @@ export const ja: Translation = {
     },
     startedClose: {
       name: '内側に寄りすぎました',
-      advice: '曲がる前に内側を広く空けましょう。',
-      measured: '曲がる前に内側をあと{{length}}空けましょう。',
+      advice: '角や駐車車両との間を広く空けましょう。',
+      measured: '角や駐車車両との間をあと{{length}}空けましょう。',
     },
     startedFar: {
       name: '外側に離れすぎました',
-      advice: '曲がる前にもう少し内側へ寄せましょう。',
-      measured: '曲がる前に{{length}}内側へ寄せましょう。',
+      advice: 'もう少し角や駐車車両に寄せましょう。',
+      measured: 'あと{{length}}角や駐車車両に寄せましょう。',
     },
     startedWide: {
       name: '縁石から離れて始めました',
@@ -307,7 +307,7 @@ export const ja: Translation = {
     },
     excessiveLock: {
       name: 'ハンドルを切りすぎました',
-      advice: '見た目よりゆるいカーブです。切る量を減らしましょう。',
+      advice: '切る量を減らして、ゆるやかに曲がりましょう。',
     },
     oppositeLock: {
       name: 'ハンドルの向きが逆でした',

@@ -35,6 +35,10 @@ test('pushing against a curb is one hit and no other event', () => {
   expect(hitCurb('easy', 1).events).toMatchObject([{ type: 'curbHit', obstacleKind: 'curb' }]);
 });
 
+test('a curb that the car meets squarely is hit by the bumper, not a corner', () => {
+  expect(hitCurb('easy', 1).events[0].bodyPart).toBe('front');
+});
+
 test('a contact after backing away less than 5 cm is not a new hit', () => {
   const context = createTestContext({ curbs: [createCurbAhead(0.3)] });
 

@@ -2,8 +2,8 @@ import type { Diagnosis } from '../../core/attempt/diagnosis';
 import { getEndTimeSec, type Recording } from '../../core/replay/recording';
 import type { RunSummary } from '../../core/scoring/runSummary';
 import type { SimulationContext } from '../../core/simulation/simulationState';
-import { restoreRouteProgress } from '../routeProgress';
 import { createRoute } from '../route';
+import { restoreRouteProgress } from '../routeProgress';
 import { sampleTrace } from '../trace';
 import { createGeneralAdvice, type Advice } from './advice';
 import { findContactFault } from './contactFault';
@@ -58,12 +58,16 @@ function findFaultWithoutContact(
   }
 
   const advice = findLostPointsFault(context, recording, summary);
-  if (route === null || advice?.fault !== 'extraCorrections' || advice.causeTimeSec === null) {
-    return advice;
-  }
-  // The mistake that made the correction necessary is more useful than the count.
+  if (route === null || advice?.fault !== 'extraCorrections') return advice;
+  const correction = recording.events.find(
+    (event) =>
+      event.type === 'correction' &&
+      event.cause === 'gearChange' &&
+      event.t === advice.causeTimeSec,
+  );
+  if (correction === undefined) return advice;
+  // The mistake that made a gear change necessary is more useful than the count.
   return (
-    findMethodFault(route, sampleTrace(recording, advice.causeTimeSec, TRACE_LENGTH_M), false) ??
-    advice
+    findMethodFault(route, sampleTrace(recording, correction.t, TRACE_LENGTH_M), false) ?? advice
   );
 }
