@@ -2,7 +2,12 @@ import type { CourseLayout, LightCycle } from '../core/course/course';
 import type { Corner } from '../core/geometry/polyline';
 import { createCorner, createPoint, createPose } from './builder/coordinates';
 import { createEdgeLines, traceCurb, type Lane } from './builder/lane';
-import { createCrossing, createDashedLine, createJunctionMarkings } from './builder/markings';
+import {
+  createCrossing,
+  createDashedLine,
+  createJunctionMarkings,
+  createSolidLine,
+} from './builder/markings';
 import { createCone, createParkedCar } from './builder/obstacles';
 import { createRoad } from './builder/road';
 import { createBayRow } from './manoeuvres/bayRow';
@@ -56,6 +61,13 @@ export function createSchoolGround(): Omit<CourseLayout, 'checkpoints' | 'goal' 
       ...[sCurve, crank, narrowLane].flatMap(createEdgeLines),
       ...LIGHTS.flatMap(createJunctionMarkings),
       ...bays.markings,
+      // The outline in the pocket shows how far to reverse.
+      ...createSolidLine([
+        createPoint(88, 21.3),
+        createPoint(92.7, 21.3),
+        createPoint(92.7, 18.7),
+        createPoint(88, 18.7),
+      ]),
       ...createDashedLine(createPoint(11, 3.5), createPoint(73, 3.5)),
       ...createDashedLine(createPoint(95, 3.5), createPoint(107, 3.5)),
       ...createDashedLine(createPoint(11, 40.5), createPoint(29, 40.5)),

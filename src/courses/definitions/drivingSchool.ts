@@ -46,13 +46,14 @@ const CHECKPOINTS: readonly Checkpoint[] = [
   { ...createPoint(26.2, 22.1), radiusM: 3, task: 'sCurve' },
   { ...createPoint(16.4, 29), radiusM: 3, task: 'sCurve' },
   { ...createPoint(46, 31), radiusM: 3, task: 'crank' },
+  { ...createPoint(49, 22), radiusM: 3, task: 'crank' },
   { ...createPoint(58, 15), radiusM: 3, task: 'crank' },
-  { ...createPoint(77, 3.5), radiusM: 4, task: 'trafficLights' },
-  { ...createPoint(84, 12), radiusM: 4, task: 'trafficLights' },
+  { ...createPoint(77, 2.4), radiusM: 5, task: 'trafficLights' },
+  { ...createPoint(85.2, 12), radiusM: 5, task: 'trafficLights' },
   // Only a car that reverses in gets its rear axle this deep into the pocket.
   { ...createPoint(91.9, 20), radiusM: 1.2, task: 'reversePark' },
-  { ...createPoint(84, 34), radiusM: 4, task: 'pullOver' },
-  { ...createPoint(67, 40.5), radiusM: 4, task: 'pullOver' },
+  { ...createPoint(85.2, 34), radiusM: 5, task: 'pullOver' },
+  { ...createPoint(72, 41.8), radiusM: 5, task: 'pullOver' },
 ];
 
 export const drivingSchool: CourseDefinition<'driving-school'> = {
