@@ -100,6 +100,7 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
     applyViewpoint(camera, viewpoint, viewSize, adaptiveQuality.getQuality().drawDistanceM);
     camera.layers.enable(isInside ? LAYERS.cockpitView : LAYERS.outsideView);
     camera.layers.disable(isInside ? LAYERS.outsideView : LAYERS.cockpitView);
+    cockpit.root.visible = isInside || cameraMode === 'cockpit';
     mirrors.followVehicle(
       vehicle,
       input.smoothingSec,
@@ -123,10 +124,10 @@ export function createSceneGraph(course: Course, viewSize: ViewSize): SceneGraph
 
       applyPose(carRoot, vehicle.pose);
       playerCar.showVehicle(vehicle, motion.travelM);
-      cockpit.showFrame(frame);
+      if (cockpit.root.visible) cockpit.showFrame(frame);
       world.showLightPhases(frame.runTimeSec);
       for (const guide of guides) guide.showFrame(frame, options);
-      scene.updateMatrixWorld();
+      scene.traverseVisible((object) => object.updateWorldMatrix(false, false));
     },
     beginRender(renderer) {
       if (!areMaterialsCompiled) compileMaterials(renderer, materials, camera);
