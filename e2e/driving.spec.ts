@@ -4,7 +4,7 @@ import { createDemonstrationDriver } from '../src/guidance/demonstration';
 import { createConstantDriver } from '../test/drivers';
 import { advanceFrame, advanceFrames, advanceUntil } from './support/clock';
 import { test } from './support/fixtures';
-import { countDrawCalls } from './support/rasterizing';
+import { breakDrawCalls, countDrawCalls } from './support/rasterizing';
 import { dragHorizontally, tapWithFreeFinger } from './support/touchscreen';
 
 test('a rotation keeps the run', async ({ page, app }) => {
@@ -69,4 +69,13 @@ test('the turned head holds while both thumbs drive, until a tap', async ({ page
 
   await tapWithFreeFinger(app.touchscreen, page.getByTestId('look-area'));
   await expect(app.getText('Tap to face forward')).toBeHidden();
+});
+
+test('an error in the 3D view offers a way back to Courses', async ({ page }) => {
+  await page.addInitScript(breakDrawCalls);
+  await page.goto('/drive/s-curve?scenario=accepted');
+
+  await page.getByRole('button', { name: 'Back to courses' }).tap();
+
+  await expect(page.getByText('All courses')).toBeVisible();
 });

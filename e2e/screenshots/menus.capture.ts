@@ -1,5 +1,6 @@
 import { COURSE_CATALOG } from '../../src/courses/catalog';
 import { STORE_TIMEOUT_MS } from '../../src/services/purchaseService';
+import { breakDrawCalls } from '../support/rasterizing';
 import { dragHorizontally } from '../support/touchscreen';
 import { test } from './fixtures';
 
@@ -88,4 +89,19 @@ test('every brief @courses', async ({ app, recorder }) => {
     await recorder.captureScreen(`11-brief-${String(order).padStart(2, '0')}`);
     await app.tapButton('Back');
   }
+});
+
+test('a crash', async ({ page, recorder }) => {
+  await page.addInitScript(breakDrawCalls);
+  await page.goto('/drive/s-curve?scenario=accepted');
+  await page.getByText('Something went wrong').waitFor();
+  await recorder.captureScreen('10-crash');
+});
+
+test('a long history', async ({ page, app, recorder }) => {
+  await app.launch('attempts-100', { path: '/records' });
+  await page.getByTestId('attempt-row').first().tap();
+  await recorder.captureScreen('07-records-pruned');
+  await page.getByTestId('attempt-row').first().click({ delay: 3000 });
+  await recorder.captureScreen('07-records-delete');
 });

@@ -26,3 +26,10 @@ export async function setRasterizing(page: Page, isRasterizing: boolean) {
 export function countDrawCalls(page: Page): Promise<number> {
   return page.evaluate(() => Reflect.get(window, 'drawCallCount') ?? 0);
 }
+
+/** Runs in the page. */
+export function breakDrawCalls() {
+  WebGL2RenderingContext.prototype.drawElements = () => {
+    throw new Error('drawElements failed');
+  };
+}
