@@ -15,9 +15,9 @@ const isPast = (odometerM: number) => (state: SimulationState) => state.odometer
 
 /** Drives on and captures the run from each camera in turn. */
 async function captureCameras({ page, app, recorder }, run, driver: Driver, name: string) {
-  for (const recorderMode of CAMERA_MODES) {
+  for (const cameraMode of CAMERA_MODES) {
     for (let frameIndex = 0; frameIndex < 5; frameIndex += 1) await run.driveFrame(driver);
-    await recorder.captureFrame(`${name}-${recorderMode}`, () => run.driveFrame(driver));
+    await recorder.captureFrame(`${name}-${cameraMode}`, () => run.driveFrame(driver));
     await tapWithFreeFinger(app.touchscreen, page.getByTestId('camera-toggle'));
   }
 }
@@ -81,10 +81,10 @@ test('demonstration @screens', async ({ page, app, recorder }) => {
   await page.getByTestId('timeline-marker').nth(1).tap();
   await pauseClock(page);
   await app.tapButton(app.t('replay.play'));
-  for (const recorderMode of ['cockpit', 'topDown'] as const) {
-    await page.getByRole('radio', { name: app.t(`view.recorders.${recorderMode}`) }).tap();
+  for (const cameraMode of ['cockpit', 'topDown'] as const) {
+    await page.getByRole('radio', { name: app.t(`view.cameras.${cameraMode}`) }).tap();
     await advanceFrames(page, 35);
-    await recorder.captureFrame(`06-show-me-${recorderMode}`);
+    await recorder.captureFrame(`06-show-me-${cameraMode}`);
   }
 });
 
