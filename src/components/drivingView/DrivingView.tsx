@@ -15,7 +15,7 @@ import {
 import { SceneOverlay } from '../../ui/SceneOverlay';
 import { TapButton } from '../../ui/TapButton';
 import { COLORS } from '../../ui/theme';
-import { LookArea } from './LookArea';
+import { LookArea, LookHint } from './LookArea';
 import { computeMirrorRects, type MirrorAnchors } from './mirrorRects';
 
 export type ViewFrame = Omit<SceneFrame, 'lookYawRad'>;
@@ -71,6 +71,7 @@ export function DrivingView({
               <View style={styles.mirrorFrame} />
             </TapButton>
           ))}
+          <LookHint rect={freeArea} yawStore={yawStore} />
         </SceneOverlay>
       )}
     </View>

@@ -26,7 +26,7 @@ interface LookAreaProps {
 /** Dragging turns the driver's head, which stays turned; a tap faces forward again. */
 export function LookArea({ rect, yawStore }: LookAreaProps): ReactElement {
   const { t } = useTranslation();
-  const isTurned = useStore(yawStore, (yawRad) => yawRad !== 0);
+
   const turnHead = (changeRad: number): void =>
     yawStore.setState((yawRad) => clamp(yawRad + changeRad, -MAX_LOOK_YAW_RAD, MAX_LOOK_YAW_RAD));
   const gesture = Gesture.Race(
@@ -46,21 +46,29 @@ export function LookArea({ rect, yawStore }: LookAreaProps): ReactElement {
           turnHead(-direction * ACCESSIBILITY_STEP_RAD),
         )}
         style={[styles.area, rect]}
-      >
-        {isTurned && (
-          <Row gap={6} style={[hudStyles.panel, styles.hint]}>
-            <Icon glyph={EyeIcon} color={COLORS.hudLabel} size={16} />
-            <Text preset="small" style={layout.shrink}>
-              {t('view.faceForward')}
-            </Text>
-          </Row>
-        )}
-      </View>
+      />
     </GestureDetector>
   );
 }
 
+export function LookHint({ rect, yawStore }: LookAreaProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isTurned = useStore(yawStore, (yawRad) => yawRad !== 0);
+  if (!isTurned) return null;
+  return (
+    <View style={[styles.area, styles.hintArea, rect]}>
+      <Row gap={6} style={[hudStyles.panel, styles.hint]}>
+        <Icon glyph={EyeIcon} color={COLORS.hudLabel} size={16} />
+        <Text preset="small" style={layout.shrink}>
+          {t('view.faceForward')}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  area: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  area: { position: 'absolute' },
+  hintArea: { pointerEvents: 'none', alignItems: 'center', justifyContent: 'flex-end' },
   hint: { paddingHorizontal: 10, paddingVertical: 5, maxWidth: 108 },
 });

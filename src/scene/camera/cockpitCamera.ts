@@ -11,12 +11,13 @@ import { smoothValue } from './smoothing';
 import { computeFocalLength, getOrientation } from './viewpoint';
 
 const LENSES = {
-  landscape: { horizontalFieldDeg: 90, centerYRatio: 0.45 },
-  portrait: { horizontalFieldDeg: 64, centerYRatio: 0.55 },
+  landscape: { horizontalFieldDeg: 90, centerYRatio: 0.45, fullLockLeadDeg: 16 },
+  // The narrower view has to lead further to keep the road of a bend in sight.
+  portrait: { horizontalFieldDeg: 68, centerYRatio: 0.52, fullLockLeadDeg: 26 },
 };
 const PITCH_RAD = 6 * RAD_PER_DEG;
 const NEAR_PLANE_M = 0.12;
-const FULL_LOCK_LEAD_RAD = 14 * RAD_PER_DEG;
+
 const LEAD_DECAY_SEC = 0.5;
 const LOOK_DECAY_SEC = 0.07;
 /** A driver who looks over a shoulder leans to that side. The lean starts past a quarter turn. */
@@ -28,9 +29,15 @@ export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
   let headYawRad = 0;
 
   return ({ vehicle, lookYawRad, smoothingSec, freeArea, viewSize }) => {
+    const lens = LENSES[getOrientation(viewSize)];
     const lockRatio =
       vehicle.gear === 'D' ? vehicle.steeringWheelAngleDeg / MAX_STEERING_WHEEL_ANGLE_DEG : 0;
-    leadRad = smoothValue(leadRad, lockRatio * FULL_LOCK_LEAD_RAD, smoothingSec, LEAD_DECAY_SEC);
+    leadRad = smoothValue(
+      leadRad,
+      lockRatio * lens.fullLockLeadDeg * RAD_PER_DEG,
+      smoothingSec,
+      LEAD_DECAY_SEC,
+    );
     headYawRad = smoothValue(headYawRad, lookYawRad, smoothingSec, LOOK_DECAY_SEC);
 
     const leanRatio =
@@ -40,7 +47,7 @@ export function createCockpitCamera(trafficSide: TrafficSide): FollowVehicle {
       forwardM: EYE_POINT.forwardM,
       leftM: eyeLeftM + leanRatio * SHOULDER_LEAN_M,
     });
-    const lens = LENSES[getOrientation(viewSize)];
+
     return {
       pose: { ...eye, heading: vehicle.pose.heading + leadRad + headYawRad },
       heightM: EYE_POINT.heightM,

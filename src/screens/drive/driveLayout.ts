@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { ViewLayout } from '../../components/drivingView/DrivingView';
-import { REAR_MIRROR_SIZE } from '../../components/drivingView/mirrorRects';
+import { anchorMirrorsIn, REAR_MIRROR_SIZE } from '../../components/drivingView/mirrorRects';
 import type { Size } from '../../ui/layout';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 
@@ -59,15 +59,12 @@ function computePortraitLayout({ width, height }: Size, insets: EdgeInsets): Dri
     brakeWidth: Math.round(96 * scale),
     acceleratorWidth: Math.round(64 * scale),
     freeArea: { left: 0, top, width, height: bottom - top },
-    mirrorAnchors: {
-      rear: { centerX: width / 2, top: top + 4 },
-      doors: {
-        left: margin,
-        right: width - margin,
-        bottom: bottom - 4,
-        maxHeight: bottom - top - REAR_MIRROR_SIZE.height - 2 * HUD_GAP,
-      },
-    },
+    mirrorAnchors: anchorMirrorsIn({
+      left: margin,
+      top: top + HUD_GAP / 2,
+      width: width - 2 * margin,
+      height: bottom - top - HUD_GAP,
+    }),
   };
 }
 
@@ -90,7 +87,7 @@ function computeLandscapeLayout({ width, height }: Size, insets: EdgeInsets): Dr
 
   const gapLeft = margin + instrumentsWidth;
   const gapRight = width - margin - LANDSCAPE_TOOLBAR_WIDTH;
-  const fitsRearMirror = gapRight - gapLeft >= REAR_MIRROR_SIZE.width + 2 * HUD_GAP;
+  const fitsRearMirror = gapRight - gapLeft >= scale * REAR_MIRROR_SIZE.width + 2 * HUD_GAP;
   return {
     isLandscape: true,
     padding,
@@ -106,6 +103,7 @@ function computeLandscapeLayout({ width, height }: Size, insets: EdgeInsets): Dr
       height: height - top - padding.paddingBottom - GUIDANCE_HEIGHT,
     },
     mirrorAnchors: {
+      scale,
       rear: fitsRearMirror
         ? { centerX: (gapLeft + gapRight) / 2, top: padding.paddingTop + 4 }
         : { centerX: width / 2, top: top + 4 },

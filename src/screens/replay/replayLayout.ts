@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { ViewLayout } from '../../components/drivingView/DrivingView';
-import { REAR_MIRROR_SIZE } from '../../components/drivingView/mirrorRects';
+import { anchorMirrorsIn } from '../../components/drivingView/mirrorRects';
 import type { Size } from '../../ui/layout';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
 
@@ -42,6 +42,7 @@ export function computeReplayLayout(
   const right = visibleWidth - 14;
   const top = insets.top + MIN_TOUCH_SIZE + captionHeight + 2 * GAP;
   const bottom = visibleHeight - TELEMETRY_HEIGHT - 2 * GAP;
+  const freeArea = { left, top, width: right - left, height: bottom - top };
   return {
     showsMarkerList,
     sceneSize,
@@ -62,10 +63,7 @@ export function computeReplayLayout(
         : { left: 0, height: panelHeight, borderTopRightRadius: RADII.sheet }),
       paddingBottom: Math.max(insets.bottom, 12),
     },
-    freeArea: { left, top, width: right - left, height: bottom - top },
-    mirrorAnchors: {
-      rear: { centerX: (left + right) / 2, top },
-      doors: { left, right, bottom, maxHeight: bottom - top - REAR_MIRROR_SIZE.height - GAP },
-    },
+    freeArea,
+    mirrorAnchors: anchorMirrorsIn(freeArea),
   };
 }

@@ -46,7 +46,12 @@ function PortraitHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactEleme
           <View
             style={[
               styles.row,
-              isCockpit && { minHeight: GUIDANCE_HEIGHT + REAR_MIRROR_SIZE.height + 2 * HUD_GAP },
+              isCockpit && {
+                minHeight:
+                  GUIDANCE_HEIGHT +
+                  driveLayout.mirrorAnchors.scale * REAR_MIRROR_SIZE.height +
+                  2 * HUD_GAP,
+              },
             ]}
           >
             {hasCue ? <CueCard leading={<TargetSign />} /> : <TargetSign />}
