@@ -42,7 +42,7 @@ const phoneRules = {
     { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES_MESSAGE },
     {
       selector: 'Property[key.name="fontWeight"], JSXAttribute[name.name="fontWeight"]',
-      message: 'Each weight is its own fontFamily on the phone. Use a Text preset or FONTS.',
+      message: 'Each weight is its own fontFamily on the phone. Use a Text preset.',
     },
   ],
 };
@@ -80,4 +80,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['index.ts', 'src/**'], ignores: ['**/*.test.*'], rules: phoneRules },
+  // The system font, unlike a loaded one, takes fontWeight.
+  { files: ['src/ui/fonts.ts'], rules: { 'no-restricted-syntax': 'off' } },
 ]);

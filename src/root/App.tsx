@@ -13,6 +13,7 @@ import type { Services } from '../services/services';
 import { AppModelContext } from '../state/appModel';
 import { FONT_ASSETS } from '../ui/fonts';
 import { layout } from '../ui/layout';
+import { FontProvider } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
 import { CrashState, StartupErrorScreen } from './ErrorScreens';
@@ -36,25 +37,27 @@ export function App({ services }: { services: Services }): ReactElement {
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.background }]}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <StatusBar style="auto" />
-          {isReady && startup.status === 'failed' && (
-            <StartupErrorScreen error={startup.error} onRetry={startup.retryStartup} />
-          )}
-          {isReady && startup.status === 'ready' && (
-            <AppModelContext value={startup.model}>
-              <QueryClientProvider client={startup.model.queryClient}>
-                <ToastProvider>
-                  <ErrorBoundary
-                    fallbackRender={({ resetErrorBoundary }) => (
-                      <CrashState onLeave={resetErrorBoundary} />
-                    )}
-                  >
-                    <Navigation />
-                  </ErrorBoundary>
-                </ToastProvider>
-              </QueryClientProvider>
-            </AppModelContext>
-          )}
+          <FontProvider>
+            <StatusBar style="auto" />
+            {isReady && startup.status === 'failed' && (
+              <StartupErrorScreen error={startup.error} onRetry={startup.retryStartup} />
+            )}
+            {isReady && startup.status === 'ready' && (
+              <AppModelContext value={startup.model}>
+                <QueryClientProvider client={startup.model.queryClient}>
+                  <ToastProvider>
+                    <ErrorBoundary
+                      fallbackRender={({ resetErrorBoundary }) => (
+                        <CrashState onLeave={resetErrorBoundary} />
+                      )}
+                    >
+                      <Navigation />
+                    </ErrorBoundary>
+                  </ToastProvider>
+                </QueryClientProvider>
+              </AppModelContext>
+            )}
+          </FontProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 import { Footer, FOOTER_FADE_HEIGHT } from './Footer';
 import { layout, useIsLandscape, useScreenMargin } from './layout';
 import { Row } from './Row';
-import { RADII, SPACING, useTheme } from './theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from './theme';
 import { TwoColumns } from './TwoColumns';
 
 const TOOLBAR_MARGIN = 14;
@@ -48,7 +48,7 @@ function PortraitLayout({
       <ScrollView bounces={false} contentContainerStyle={styles.growing}>
         <View style={[styles.growing, { minHeight: height * minHeroRatio + RADII.sheet }]}>
           {renderHero({
-            top: insets.top + 2 * TOOLBAR_MARGIN,
+            top: insets.top + MIN_TOUCH_SIZE,
             left: 0,
             right: 0,
             bottom: RADII.sheet,
@@ -74,7 +74,7 @@ function LandscapeLayout({ renderHero, toolbar, footer, children }: HeroLayoutPr
   return (
     <TwoColumns footer={footer} details={children}>
       <View style={styles.heroCard}>
-        {renderHero({ top: 2 * TOOLBAR_MARGIN, left: 0, right: 0, bottom: 0 })}
+        {renderHero({ top: MIN_TOUCH_SIZE, left: 0, right: 0, bottom: 0 })}
         <Row style={styles.toolbar}>{toolbar}</Row>
       </View>
     </TwoColumns>

@@ -75,7 +75,7 @@ function Brief({ course }: { course: CatalogCourse }): ReactElement {
 
   return (
     <HeroLayout
-      minHeroRatio={0.3}
+      minHeroRatio={0.33}
       renderHero={(insets) => <RouteMap course={course} {...insets} />}
       toolbar={
         <>

@@ -10,8 +10,9 @@ import { useStackNavigation } from '../routes';
 import { CourseTile } from './CourseTile';
 
 const MIN_COLUMN_COUNT = 3;
-const MIN_COLUMN_WIDTH = 118;
-const MAX_SIGN_SIZE = 102;
+const PHONE_SIGN_SIZE = 102;
+const TABLET_SIGN_SIZE = 132;
+const MIN_TABLET_SIDE = 600;
 /** Each column is this much wider than its sign on both sides, which leaves room for the name. */
 const COLUMN_PADDING = 10;
 
@@ -23,8 +24,14 @@ export const CourseGrid = memo(function CourseGrid({
   const navigation = useStackNavigation();
   const difficulty = useSetting('difficulty');
   const ownsMasterPack = useOwnsMasterPack();
-  const gridWidth = useWindowDimensions().width - 2 * (useScreenMargin() - COLUMN_PADDING);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+  const { width, height } = useWindowDimensions();
+  const maxSignSize =
+    Math.min(width, height) < MIN_TABLET_SIDE ? PHONE_SIGN_SIZE : TABLET_SIGN_SIZE;
+  const gridWidth = width - 2 * (useScreenMargin() - COLUMN_PADDING);
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(gridWidth / (maxSignSize + 2 * COLUMN_PADDING)),
+  );
   const columnWidth = Math.floor(gridWidth / columnCount);
 
   return (
@@ -35,7 +42,7 @@ export const CourseGrid = memo(function CourseGrid({
           <View key={course.id} style={{ width: columnWidth }}>
             <CourseTile
               course={course}
-              signSize={Math.min(MAX_SIGN_SIZE, columnWidth - 2 * COLUMN_PADDING)}
+              signSize={Math.min(maxSignSize, columnWidth - 2 * COLUMN_PADDING)}
               stars={getBestStars(progress, { courseId: course.id, difficulty })}
               isLocked={isLocked}
               isMastered={progress.masteredCourseIds.includes(course.id)}

@@ -80,5 +80,5 @@ function Result({ result }: { result: RunResult }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.cardGap, paddingTop: 12, paddingBottom: FOOTER_FADE_HEIGHT },
+  content: { flexGrow: 1, gap: SPACING.cardGap, paddingTop: 12, paddingBottom: FOOTER_FADE_HEIGHT },
 });

@@ -168,9 +168,9 @@ function ParkingReport({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
-  routeMap: { aspectRatio: 2.5 },
-  contactMap: { aspectRatio: 1.9 },
+  card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
+  routeMap: { flexGrow: 1, minHeight: 130 },
+  contactMap: { flexGrow: 1, minHeight: 170 },
   legend: { flexWrap: 'wrap', justifyContent: 'center', columnGap: 18, rowGap: 4, padding: 9 },
   parkingReport: { justifyContent: 'center', padding: 8 },
   callout: {
