@@ -481,7 +481,7 @@ export const de: Translation = {
     units: 'Einheit',
     trafficSide: 'Straßenseite',
     sides: { left: 'Links', right: 'Rechts' },
-    steerSensitivity: 'Lenkempfindlichkeit',
+    steerSensitivity: 'Lenk-Empfindlichkeit',
     leftHanded: 'Für Linkshänder',
     ghostLines: 'Hinterradspuren',
     ghostLinesNote: 'Sichtbar auf Leicht',

@@ -1,11 +1,20 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type PressableProps,
+} from 'react-native';
 
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useTheme } from './theme';
+
+const MIN_TITLE_WIDTH = 90;
 
 interface ListRowProps extends PropsWithChildren {
   readonly leading: ReactNode;
@@ -16,11 +25,12 @@ interface ListRowProps extends PropsWithChildren {
 /** `children` stand at the trailing end, or on a line of their own when the title needs the room. */
 export function ListRow({ leading, title, subtitle, children }: ListRowProps): ReactElement {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap={12} style={styles.row}>
       {leading}
       <Row style={styles.content}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text preset="bodyBold">{title}</Text>
           {subtitle !== undefined && (
             <Text preset="caption" color={theme.muted}>
@@ -85,5 +95,5 @@ export function PressableRow(
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingHorizontal: 14, paddingVertical: 4 },
   content: { flex: 1, flexWrap: 'wrap', columnGap: 10 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 90, paddingVertical: 3 },
+  titles: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
 });

@@ -31,7 +31,8 @@ const MIN_FULL_HEADER_WIDTH = 360;
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const margin = useScreenMargin();
-  const hasRoomForBoth = useWindowDimensions().width >= MIN_FULL_HEADER_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForBoth = width >= MIN_FULL_HEADER_WIDTH * fontScale;
   const difficultyChoice = useDifficultyChoice();
   const ownsMasterPack = useOwnsMasterPack();
   const query = useProgress();
