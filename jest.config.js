@@ -23,6 +23,8 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns:
+      platform === 'ios' ? ['/node_modules/', 'android\\.test'] : ['/node_modules/'],
     // The chart's timers crash Jest after teardown.
     fakeTimers: { enableGlobally: true },
     clearMocks: true,
