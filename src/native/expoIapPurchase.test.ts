@@ -28,6 +28,16 @@ describe('fetchProduct', () => {
     expect(await service.fetchProduct(PRODUCT_ID)).toEqual({ status: 'offline' });
   });
 
+  test('waits for a store that answers just within 15 s', async () => {
+    const { iap, service } = setUpExpoIap('ios');
+    iap.initConnection.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 14_900, true)));
+
+    const result = service.fetchProduct(PRODUCT_ID);
+    await jest.advanceTimersByTimeAsync(14_900);
+
+    expect(await result).toMatchObject({ status: 'available' });
+  });
+
   test.each(['initConnection', 'fetchProducts'])('times out when %s takes 15 s', async (method) => {
     const { iap, service } = setUpExpoIap('ios');
     iap[method].mockReturnValue(new Promise(() => {}));
