@@ -19,6 +19,8 @@ const MIN_CONTROL_MARGIN = Platform.OS === 'android' ? 28 : 12;
 
 export interface DriveLayout extends ViewLayout {
   readonly isLandscape: boolean;
+  /** Whether the rear-view mirror fits in the top row. Otherwise it takes the row below. */
+  readonly fitsRearMirror: boolean;
   /** The distance from the HUD to the edges of the screen. */
   readonly padding: {
     readonly paddingTop: number;
@@ -52,6 +54,7 @@ function computePortraitLayout({ width, height }: Size, insets: EdgeInsets): Dri
   const bottom = height - padding.paddingBottom - wheelSize - STEERING_GAUGE_HEIGHT - 2 * HUD_GAP;
   return {
     isLandscape: false,
+    fitsRearMirror: false,
     padding,
     controlsInset: Math.max(MIN_CONTROL_MARGIN - margin, 0),
     instrumentsWidth: Math.min(width - 2 * margin - MIN_TOUCH_SIZE - HUD_GAP, 400),
@@ -90,6 +93,7 @@ function computeLandscapeLayout({ width, height }: Size, insets: EdgeInsets): Dr
   const fitsRearMirror = gapRight - gapLeft >= scale * REAR_MIRROR_SIZE.width + 2 * HUD_GAP;
   return {
     isLandscape: true,
+    fitsRearMirror,
     padding,
     controlsInset: 0,
     instrumentsWidth,

@@ -76,6 +76,13 @@ function PortraitHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactEleme
 }
 
 function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElement {
+  const isSecondRowFree = useSetting('cameraMode') !== 'cockpit' || driveLayout.fitsRearMirror;
+  const status = (
+    <>
+      <StatusChips />
+      <Notice />
+    </>
+  );
   const flexDirection = useSetting('leftHanded') ? 'row-reverse' : 'row';
   const hasCue = useHud(({ cue }) => cue !== null);
   return (
@@ -91,13 +98,13 @@ function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElem
           </View>
         </View>
         <View style={[styles.topRow, { marginHorizontal: driveLayout.wheelSize - HUD_GAP }]}>
-          <StatusChips />
-          <Notice />
+          {isSecondRowFree && status}
         </View>
       </View>
       <DriveControls driveLayout={driveLayout}>
         <View style={[layout.fill, styles.gaugeRow, styles.wrappingRow, { flexDirection }]}>
           <SteeringGauge />
+          {!isSecondRowFree && status}
           {hasCue && (
             <View style={styles.landscapeCue}>
               <CueCard />

@@ -21,7 +21,7 @@ const LAMPS = [
 ] as const;
 
 /** The next traffic light, the next task of a route, and the mark of a practice run. */
-export function StatusChips(): ReactElement {
+export function StatusChips(): ReactElement | null {
   const { t } = useTranslation();
   const { context, practice } = useDriveSession().run;
   const { lights, checkpoints } = context.course;
@@ -33,6 +33,7 @@ export function StatusChips(): ReactElement {
     return approach && getLightPhase(approach.light, getRunTimeSec(state));
   });
 
+  if (lightPhase === null && task === undefined && practice === null) return null;
   return (
     <View style={styles.chips}>
       {lightPhase !== null && (
