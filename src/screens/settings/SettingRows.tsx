@@ -29,7 +29,7 @@ export function ChoiceRow<Value extends string>({
 }: ChoiceProps<Value> & Pick<BadgeProps, 'icon'>): ReactElement {
   return (
     <ListRow leading={<PlateBadge icon={icon} color="blue" />} title={choice.label}>
-      <SegmentedControl {...choice} minSegmentWidth={66} />
+      <SegmentedControl {...choice} minSegmentWidth={66} style={styles.choice} />
     </ListRow>
   );
 }
@@ -140,5 +140,6 @@ export function LanguageRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  choice: { marginVertical: 4 },
   slider: { height: MIN_TOUCH_SIZE, marginTop: -10, marginLeft: 56, marginRight: 14 },
 });
