@@ -8,6 +8,7 @@ import {
   launchApp,
   launchRun,
   pressControl,
+  pressTwice,
   renderFrames,
   sendGesture,
   tapDriveButton,
@@ -20,6 +21,14 @@ async function driveBriefly() {
   holdPedal('accelerator-pedal', 0.3);
   await renderFrames(2.5);
 }
+
+test('a double tap on Drive opens one run', async () => {
+  await launchApp('accepted', 'course/s-curve');
+
+  await pressTwice('Drive');
+
+  expect(screen.getAllByTestId('steering-wheel', { includeHiddenElements: true })).toHaveLength(1);
+});
 
 test('the car does not move during the countdown', async () => {
   await launchApp('accepted', 'drive/s-curve');

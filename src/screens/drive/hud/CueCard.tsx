@@ -1,5 +1,4 @@
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
-import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +9,11 @@ import { MAX_STEERING_WHEEL_ANGLE_DEG } from '../../../core/vehicle/steering';
 import type { CueAction } from '../../../guidance/cues/cue';
 import { useRunActor } from '../../../state/run/useRun';
 import { useAnnouncement } from '../../../ui/accessibility';
-import { Icon, PlateBadge } from '../../../ui/Icon';
+import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { TapButton } from '../../../ui/TapButton';
 import { Text } from '../../../ui/Text';
-import { COLORS, FLOATING_SHADOW, MIN_TOUCH_SIZE, PLATE_COLORS, RADII } from '../../../ui/theme';
+import { COLORS, FLOATING_SHADOW, PLATE_COLORS, RADII } from '../../../ui/theme';
 import { GUIDANCE_HEIGHT } from '../driveLayout';
 import { useHud } from '../useDriveSession';
 
@@ -35,12 +34,12 @@ export function CueCard({ leading }: { leading?: ReactNode }): ReactElement {
         onPress={() => runActor.send({ type: 'REQUEST_RECOVERY' })}
         style={[styles.card, styles.urgentCard]}
       >
-        <PlateBadge icon={RouteIcon} color="blue" size={MIN_TOUCH_SIZE} />
+        {leading}
         <View style={styles.text}>
           <Text preset="small" color={COLORS.neutral900}>
             {t('cues.offPath')}
           </Text>
-          <Text preset="bodyBold" color={COLORS.neutral900}>
+          <Text preset="label" color={COLORS.neutral900}>
             {t('pause.recovery.title')}
           </Text>
         </View>

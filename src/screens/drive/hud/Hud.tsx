@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,8 +24,17 @@ interface HudProps {
 }
 
 export const Hud = memo(function Hud({ driveLayout, isCovered }: HudProps): ReactElement {
+  const isCockpit = useSetting('cameraMode') === 'cockpit';
+  const controlsHeight = driveLayout.wheelSize + driveLayout.padding.paddingBottom;
   return (
     <SceneOverlay aria-hidden={isCovered} style={[styles.hud, driveLayout.padding]}>
+      {isCockpit && (
+        <LinearGradient
+          colors={['rgba(16, 20, 27, 0)', 'rgba(16, 20, 27, 0.7)']}
+          locations={[0.4, 1]}
+          style={[styles.dashboardShade, { height: controlsHeight }]}
+        />
+      )}
       {driveLayout.isLandscape ? (
         <LandscapeHud driveLayout={driveLayout} />
       ) : (
@@ -97,7 +107,7 @@ function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElem
             <TargetSign />
           </View>
         </View>
-        <View style={[styles.topRow, { marginHorizontal: driveLayout.wheelSize - HUD_GAP }]}>
+        <View style={[styles.statusRow, { marginHorizontal: driveLayout.wheelSize - HUD_GAP }]}>
           {isSecondRowFree && status}
         </View>
       </View>
@@ -118,10 +128,17 @@ function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElem
 
 const styles = StyleSheet.create({
   hud: { justifyContent: 'space-between' },
+  dashboardShade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   topRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  statusRow: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: HUD_GAP,
     pointerEvents: 'box-none',
   },
   column: { gap: HUD_GAP, pointerEvents: 'box-none' },
