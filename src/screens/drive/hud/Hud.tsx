@@ -17,6 +17,9 @@ import { StatusChips } from './StatusChips';
 import { SteeringGauge } from './SteeringGauge';
 import { TargetSign } from './TargetSign';
 
+/** In landscape, the width that an enlarged door mirror needs, relative to the wheel below it. */
+const ENLARGED_MIRROR_WIDTH_RATIO = 1.3;
+
 interface HudProps {
   readonly driveLayout: DriveLayout;
   /** Hides the HUD from screen readers while a sheet or Result is over it. */
@@ -86,13 +89,9 @@ function PortraitHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactEleme
 }
 
 function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElement {
-  const isSecondRowFree = useSetting('cameraMode') !== 'cockpit' || driveLayout.fitsRearMirror;
-  const status = (
-    <>
-      <StatusChips />
-      <Notice />
-    </>
-  );
+  const isCockpit = useSetting('cameraMode') === 'cockpit';
+  const isSecondRowFree = !isCockpit || driveLayout.fitsRearMirror;
+
   const flexDirection = useSetting('leftHanded') ? 'row-reverse' : 'row';
   const hasCue = useHud(({ cue }) => cue !== null);
   return (
@@ -107,14 +106,29 @@ function LandscapeHud({ driveLayout }: Pick<HudProps, 'driveLayout'>): ReactElem
             <TargetSign />
           </View>
         </View>
-        <View style={[styles.statusRow, { marginHorizontal: driveLayout.wheelSize - HUD_GAP }]}>
-          {isSecondRowFree && status}
-        </View>
+        {isSecondRowFree && (
+          <View
+            style={[
+              styles.topRow,
+              {
+                marginHorizontal: isCockpit
+                  ? driveLayout.wheelSize * ENLARGED_MIRROR_WIDTH_RATIO
+                  : 0,
+              },
+            ]}
+          >
+            <View style={[layout.fill, styles.row]}>
+              <StatusChips />
+            </View>
+            <Notice />
+          </View>
+        )}
       </View>
       <DriveControls driveLayout={driveLayout}>
         <View style={[layout.fill, styles.gaugeRow, styles.wrappingRow, { flexDirection }]}>
           <SteeringGauge />
-          {!isSecondRowFree && status}
+          {!isSecondRowFree && <StatusChips />}
+          {!isSecondRowFree && <Notice />}
           {hasCue && (
             <View style={styles.landscapeCue}>
               <CueCard />
@@ -135,12 +149,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  statusRow: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: HUD_GAP,
-    pointerEvents: 'box-none',
-  },
+
   column: { gap: HUD_GAP, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
   toolbar: { flexDirection: 'row-reverse', gap: HUD_GAP },
