@@ -5,7 +5,8 @@ const SELECT_MASTERED_COURSES_SQL = `
   SELECT courseId FROM bestResults
   WHERE difficulty = 'hard' AND EXISTS (
     SELECT 1 FROM finishedAttempts AS streakEnd
-    WHERE courseId = bestResults.courseId AND difficulty = 'hard' AND isCockpitOnly AND ?1 = (
+    WHERE courseId = bestResults.courseId AND difficulty = 'hard'
+      AND status = 'completed' AND isCockpitOnly AND ?1 = (
       SELECT SUM(status = 'completed' AND isCockpitOnly) FROM (
         SELECT status, isCockpitOnly FROM finishedAttempts
         WHERE courseId = streakEnd.courseId AND difficulty = 'hard'
